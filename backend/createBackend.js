@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { promisify } from 'node:util';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import cron from 'node-cron';
+import { createRateLimiter } from './adapters/rateLimiter.js';
+import { runScheduledJobs } from './jobs/runScheduledJobs.js';
+import { createErrorHandler } from './middleware/errorHandler.js';
+import { createApiRouter } from './routes/index.js';
+
+const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+function createExpressApp(context, extraRouter) {
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Any origin may call: authentication is by bearer token, never by cookie.
+  app.use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS }));
+  app.use((request, response, next) => {
+    response.set({ 'X-Server-Time': context.clock.getNow().getTime(), 'Cache-Control': 'no-store' });
+    next();
+  });
+  app.use(express.json({ limit: '100kb' }));
+  if (extraRouter) {
+    app.use(extraRouter);
+  }
+  app.use(createApiRouter(context));
+  app.use(createErrorHandler(context));
+  return app;
+}
+
+/** Wires the backend from the adapters that the entry point chose. `extraRouter` is mounted before the API. */
+export function createBackend({ config, database, logger, clock, mailer, extraRouter }) {
+  const context = { config, database, logger, clock, mailer, rateLimiter: createRateLimiter({ config, database }) };
+  const httpServer = createServer(createExpressApp(context, extraRouter));
+  const jobTask = cron.createTask('* * * * *', () => runScheduledJobs(context), { noOverlap: true });
+
+  return {
+    context,
+    startJobs: () => jobTask.start(),
+
+    /** Resolves to the bound port. */
+    async listen() {
+      await once(httpServer.listen(config.port, config.host), 'listening');
+      return httpServer.address().port;
+    },
+
+    /** Stops accepting work and waits for the requests in progress. */
+    async close() {
+      await jobTask.destroy();
+      await promisify(httpServer.close).call(httpServer);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import sql from 'sql-template-tag';
+
+export function insertMedia(database, { ownerId, contentType, data, now }) {
+  return database.queryRow(sql`
+    INSERT INTO media (owner_id, content_type, data, created_at) VALUES (${ownerId}, ${contentType}, ${data}, ${now})
+    RETURNING id, '/media/' || id AS url`);
+}
+
+export function findOwnedMedia(database, { mediaId, ownerId }) {
+  return database.queryRow(sql`SELECT id FROM media WHERE id = ${mediaId} AND owner_id = ${ownerId}`);
+}
+
+/** Avatars are public. `viewerId` is null for a caller without a token. */
+export function findVisibleMedia(database, { mediaId, viewerId }) {
+  return database.queryRow(sql`
+    SELECT content_type AS "contentType", data FROM media
+    WHERE id = ${mediaId} AND (
+      owner_id = ${viewerId} OR EXISTS (SELECT FROM users WHERE avatar_media_id = media.id AND status = 'active')
+    )`);
+}
