@@ -1,7 +1,11 @@
+import { endEvents } from './endEvents.js';
+import { endSessions } from './endSessions.js';
+import { finaliseResults } from './finaliseResults.js';
 import { roundExpiredPositions } from './roundExpiredPositions.js';
+import { sendReminders } from './sendReminders.js';
 
 // Each job is an idempotent function of the clock and may run in several processes at once.
-const JOBS = [roundExpiredPositions];
+const JOBS = [endSessions, finaliseResults, endEvents, sendReminders, roundExpiredPositions];
 
 export async function runScheduledJobs(context) {
   for (const runJob of JOBS) {
