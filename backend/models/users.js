@@ -12,7 +12,8 @@ export function findOwnProfile(database, userId) {
       '/media/' || avatar_media_id AS "avatarUrl", bio, account_type AS "accountType",
       home_lat AS "homeLat", home_lng AS "homeLng", home_area_name AS "homeAreaName",
       location_sharing AS "locationSharing", last_lat AS "lastLat", last_lng AS "lastLng",
-      notification_settings AS "notificationSettings", status, users.created_at AS "createdAt"
+      notification_settings AS "notificationSettings", status, users.created_at AS "createdAt",
+      (SELECT id FROM stores WHERE owner_id = users.id) AS "storeId"
     FROM users JOIN accounts ON accounts.id = users.id WHERE users.id = ${userId}`);
 }
 

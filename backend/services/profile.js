@@ -1,5 +1,5 @@
 import { isUniqueViolation, runInTransaction } from '../adapters/database.js';
-import { ConflictError } from '../errors.js';
+import { ConflictError, ValidationError } from '../errors.js';
 import { findNearestPlace } from '../models/places.js';
 import {
   findOwnProfile,
@@ -16,6 +16,9 @@ async function applyProfileChanges(transaction, { userId, changes, now }) {
   await lockUser(transaction, userId);
   const current = await findOwnProfile(transaction, userId);
   const profile = { ...current, ...changes };
+  if (current.storeId && profile.accountType !== 'store') {
+    throw new ValidationError({ accountType: 'An account with a store page stays a store account' });
+  }
   const home = await roundPoint(transaction, { lat: profile.homeLat, lng: profile.homeLng });
 
   try {
@@ -35,7 +38,7 @@ async function applyProfileChanges(transaction, { userId, changes, now }) {
       : error;
   }
 
-  if (profile.locationSharing !== current.locationSharing) {
+  if (profile.locationSharing !== current.locationSharing && profile.locationSharing !== 'exact') {
     // Storing the position again rounds or erases it as the new choice requires.
     await updatePosition(transaction, { userId, position: { lat: current.lastLat, lng: current.lastLng }, now });
   }
