@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { promisify } from 'node:util';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
@@ -9,6 +8,9 @@ import { createRateLimiter } from './adapters/rateLimiter.js';
 import { runScheduledJobs } from './jobs/runScheduledJobs.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
 import { createApiRouter } from './routes/index.js';
+import { addSocketHandlers } from './sockets/addSocketHandlers.js';
+import { createRealtime } from './sockets/createRealtime.js';
+import { createSocketServer } from './sockets/createSocketServer.js';
 
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -32,10 +34,26 @@ function createExpressApp(context, extraRouter) {
   return app;
 }
 
-/** Wires the backend from the adapters that the entry point chose. `extraRouter` is mounted before the API. */
-export function createBackend({ config, database, logger, clock, mailer, extraRouter }) {
-  const context = { config, database, logger, clock, mailer, rateLimiter: createRateLimiter({ config, database }) };
+/**
+ * Wires the backend from the adapters that the entry point chose. `extraRouter` is mounted before the API.
+ * `createPushGateway(realtime)` returns a PushGateway: `register({userId, deviceId})` and `send(userId, payload)`.
+ */
+export function createBackend({ config, database, logger, clock, mailer, createPushGateway, extraRouter }) {
+  const socketServer = createSocketServer({ database, logger });
+  const realtime = createRealtime(socketServer);
+  const context = {
+    config,
+    database,
+    logger,
+    clock,
+    mailer,
+    realtime,
+    pushGateway: createPushGateway(realtime),
+    rateLimiter: createRateLimiter({ config, database }),
+  };
   const httpServer = createServer(createExpressApp(context, extraRouter));
+  addSocketHandlers(socketServer, context);
+  socketServer.attach(httpServer);
   const jobTask = cron.createTask('* * * * *', () => runScheduledJobs(context), { noOverlap: true });
 
   return {
@@ -51,7 +69,8 @@ export function createBackend({ config, database, logger, clock, mailer, extraRo
     /** Stops accepting work and waits for the requests in progress. */
     async close() {
       await jobTask.destroy();
-      await promisify(httpServer.close).call(httpServer);
+      // This closes httpServer too.
+      await socketServer.close();
     },
   };
 }

@@ -2,6 +2,7 @@ import dotenv from 'dotenv';
 import { createDatabase } from './adapters/database.js';
 import { createLogger } from './adapters/logger.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { createSocketPushGateway } from './adapters/socketPushGateway.js';
 import { systemClock } from './adapters/systemClock.js';
 import { readConfig } from './config/readConfig.js';
 import { createBackend } from './createBackend.js';
@@ -10,7 +11,14 @@ async function startServer() {
   const config = readConfig(process.env);
   const logger = createLogger();
   const database = createDatabase({ databaseUrl: config.databaseUrl, logger });
-  const backend = createBackend({ config, database, logger, clock: systemClock, mailer: createSmtpMailer(config) });
+  const backend = createBackend({
+    config,
+    database,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    createPushGateway: createSocketPushGateway,
+  });
 
   const port = await backend.listen();
   backend.startJobs();

@@ -1,6 +1,10 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const POOL_SIZE = 10;
+
+// One connection listens. The other publishes, and being the only one keeps a process's relays in order.
+const RELAY_POOL_SIZE = 2;
 
 // Counts and sequences stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -26,13 +30,30 @@ function createQueryMethods(client) {
   };
 }
 
-export function createDatabase({ databaseUrl, logger }) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, options: '-c jit=off -c TimeZone=UTC' });
+function createPool({ databaseUrl, logger, max }) {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max, options: '-c jit=off -c TimeZone=UTC' });
   // An 'error' event without a listener ends the process. The client's listener logs it, idle or checked out.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (error) => logger.warn(error, 'Database connection lost')));
+  return pool;
+}
 
-  return { ...createQueryMethods(pool), pool, logger, close: () => pool.end() };
+/** The Socket.IO adapter never releases a LISTEN client whose connection ended, which would leak its pool slot. */
+function releaseEndedClients(pool) {
+  const acquiredClients = new Set();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => client.once('end', () => acquiredClients.has(client) && client.release(true)));
+}
+
+/** `relayPool` is for the Socket.IO adapter alone, so that its LISTEN and NOTIFY calls never delay a request. */
+export function createDatabase({ databaseUrl, logger }) {
+  const pool = createPool({ databaseUrl, logger, max: POOL_SIZE });
+  const relayPool = createPool({ databaseUrl, logger, max: RELAY_POOL_SIZE });
+  releaseEndedClients(relayPool);
+
+  const close = () => Promise.all([pool.end(), relayPool.end()]);
+  return { ...createQueryMethods(pool), pool, relayPool, logger, close };
 }
 
 /**

@@ -12,6 +12,8 @@ CREATE TABLE notifications (
   detail text,
   is_read boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
+  -- The transaction that last wrote the content. A device's sync cursor is a snapshot that is compared with it.
+  transaction_id xid8 NOT NULL DEFAULT pg_current_xact_id(),
   UNIQUE (user_id, key)
 );
 

@@ -7,6 +7,7 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const advanceSchema = z.object({ advanceMs: z.int().nonnegative() });
 const mailQuerySchema = z.object({ to: z.string().optional() });
+const pushQuerySchema = z.object({ userId: z.string().optional() });
 
 function requireLoopbackClient(request, response, next) {
   const origin = request.get('Origin');
@@ -16,12 +17,16 @@ function requireLoopbackClient(request, response, next) {
   next();
 }
 
-export function createDevRouter({ inbox, clock, advanceClock }) {
+export function createDevRouter({ inbox, listPushes, clock, advanceClock }) {
   const router = Router();
   router.use('/dev', requireLoopbackClient);
 
   router.get('/dev/mail', (request, response) => {
     response.json({ items: inbox.listMails(mailQuerySchema.parse(request.query).to) });
+  });
+
+  router.get('/dev/pushes', (request, response) => {
+    response.json({ items: listPushes(pushQuerySchema.parse(request.query).userId) });
   });
 
   router.get('/dev/clock', (request, response) => {

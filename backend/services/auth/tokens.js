@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { addDays, getUnixTime } from 'date-fns';
+import { addDays, fromUnixTime, getUnixTime } from 'date-fns';
 import jwt from 'jsonwebtoken';
 import { ForbiddenError, UnauthenticatedError } from '../../errors.js';
 import { deleteDeviceByToken, findDeviceUser, insertDevice, rotateRefreshToken } from '../../models/auth.js';
@@ -48,18 +48,21 @@ export async function refreshTokens(context, { refreshToken: presentedToken }) {
   return { accessToken: signAccessToken(context, device), refreshToken };
 }
 
-export async function signOut({ database }, { refreshToken }) {
-  await deleteDeviceByToken(database, hashRefreshToken(refreshToken));
+export async function signOut({ database, realtime }, { refreshToken }) {
+  const device = await deleteDeviceByToken(database, hashRefreshToken(refreshToken));
+  if (device) {
+    realtime.disconnectDevice(device.id);
+  }
 }
 
 /** Reads the device's row on every call, so that sign-out, suspension and deletion apply at once. */
 export async function authenticateAccessToken(context, accessToken) {
-  const { deviceId } = verifyAccessToken(context, accessToken);
+  const { deviceId, exp } = verifyAccessToken(context, accessToken);
   const deviceUser = await findDeviceUser(context.database, deviceId);
   if (!deviceUser) {
     throw new UnauthenticatedError();
   }
-  return deviceUser;
+  return { ...deviceUser, tokenExpiresAt: fromUnixTime(exp) };
 }
 
 export function assertNotSuspended(userStatus) {
