@@ -1,19 +1,26 @@
-import sql from 'sql-template-tag';
+import { insertGeoNamesRecords } from '../../services/places/loadPlaces.js';
 
 export const LONDON = { lat: 51.51, lng: -0.13 };
 export const CHICAGO = { lat: 41.85, lng: -87.65 };
+const LEEDS = { lat: 53.8, lng: -1.55 };
+
+const ENGLAND = { countryCode: 'GB', regionCode: 'ENG', region: 'England', timezone: 'Europe/London' };
+const ILLINOIS = { countryCode: 'US', regionCode: 'IL', region: 'Illinois', timezone: 'America/Chicago' };
 
 const TEST_PLACES = [
-  { name: 'London', region: 'England', country: 'United Kingdom', ...LONDON, timezone: 'Europe/London' },
-  { name: 'Chicago', region: 'Illinois', country: 'United States', ...CHICAGO, timezone: 'America/Chicago' },
+  { name: 'London', ...LONDON, ...ENGLAND },
+  { name: 'Chicago', ...CHICAGO, ...ILLINOIS },
+  { name: 'Leeds', ...LEEDS, ...ENGLAND },
 ];
 
 /** Stands in for the bundled place data, which only the place tests load. */
-export async function insertTestPlaces(database) {
-  for (const [index, place] of TEST_PLACES.entries()) {
-    await database.execute(sql`
-      INSERT INTO places (id, name, region, country, lat, lng, timezone, population)
-      VALUES (${index}, ${place.name}, ${place.region}, ${place.country}, ${place.lat}, ${place.lng},
-        ${place.timezone}, 1000000)`);
-  }
+export function insertTestPlaces(database) {
+  const records = TEST_PLACES.map(({ lat, lng, ...place }, index) => ({
+    ...place,
+    geonameId: index,
+    latitude: lat,
+    longitude: lng,
+    population: 1000000,
+  }));
+  return insertGeoNamesRecords(database, records);
 }
