@@ -1,0 +1,78 @@
+import sql from 'sql-template-tag';
+import { selectSessionCard } from './sessionViews.js';
+import { canSeeSession } from './visibility.js';
+
+/** One row per final session that the user was going to, no-shows included. Every filter is optional. */
+export function selectPlays({ userId, from = null, to = null, gameName = null }) {
+  return sql`
+    SELECT session_id, start_at, start_local, game_key, game_name, game_type, attended, result
+    FROM attendances JOIN sessions ON sessions.id = attendances.session_id
+    WHERE user_id = ${userId} AND rsvp = 'going' AND status = 'final'
+      AND start_at BETWEEN coalesce(${from}::timestamptz, '-infinity') AND coalesce(${to}::timestamptz, 'infinity')
+      AND (${gameName}::text IS NULL OR game_key = (SELECT normalize_name(${gameName})))`;
+}
+
+/** Aggregates over one game's plays: a game is shown as it was entered most recently. */
+export const GAME_LABEL = sql`
+  (array_agg(game_name ORDER BY start_at DESC, session_id DESC))[1] AS "gameName",
+  (array_agg(game_type::text ORDER BY start_at DESC, session_id DESC))[1] AS "gameType"`;
+
+/** Rounding a `numeric` takes a half upwards. An empty denominator gives NULL. */
+function selectPercentage(numerator, denominator) {
+  return sql`round(100.0 * ${numerator} / nullif(${denominator}, 0))::integer`;
+}
+
+const PLAYED_COUNT = sql`count(*) FILTER (WHERE attended)`;
+const WIN_COUNT = sql`count(*) FILTER (WHERE result = 'win')`;
+
+const TOTALS = sql`
+  ${PLAYED_COUNT} AS played, ${WIN_COUNT} AS wins,
+  count(*) FILTER (WHERE result = 'loss') AS losses,
+  count(*) FILTER (WHERE result = 'draw') AS draws,
+  count(*) FILTER (WHERE result = 'unranked') AS unranked,
+  count(*) FILTER (WHERE NOT attended) AS "noShows",
+  ${selectPercentage(WIN_COUNT, sql`count(*) FILTER (WHERE result <> 'unranked')`)} AS "winRate",
+  ${selectPercentage(PLAYED_COUNT, sql`count(*)`)} AS "attendanceRate"`;
+
+/** All-time totals, which any user who can see the profile may have. */
+export function findStatsSummary(database, userId) {
+  return database.queryRow(sql`SELECT ${TOTALS} FROM (${selectPlays({ userId })}) plays`);
+}
+
+export function findLastGame(database, filter) {
+  return database.queryRow(sql`
+    SELECT session_id AS "sessionId", game_name AS "gameName", game_type AS "gameType", start_at AS "startAt", result
+    FROM (${selectPlays(filter)}) plays WHERE attended ORDER BY start_at DESC, session_id DESC LIMIT 1`);
+}
+
+/** `playedByMonth` is keyed by the venue's calendar month, such as `2027-03`, and omits empty months. */
+export function findStats(database, filter) {
+  return database.queryRow(sql`
+    WITH plays AS MATERIALIZED (${selectPlays(filter)})
+    SELECT
+      (SELECT to_json(overall) FROM (SELECT ${TOTALS} FROM plays) overall) AS overall,
+      to_json(ARRAY(
+        SELECT games FROM (SELECT ${GAME_LABEL}, ${TOTALS} FROM plays GROUP BY game_key) games
+        ORDER BY played DESC, "gameName"
+      )) AS games,
+      (SELECT coalesce(json_object_agg(month, played), '{}') FROM (
+        SELECT left(start_local, 7) AS month, count(*) AS played FROM plays WHERE attended GROUP BY 1
+      ) months) AS "playedByMonth",
+      (SELECT count(*) FROM (
+        SELECT bool_and(result = 'win') OVER (ORDER BY start_at DESC, session_id DESC) AS is_in_streak
+        FROM plays WHERE result <> 'unranked'
+      ) ranked WHERE is_in_streak) AS "winStreak"`);
+}
+
+/** Latest first. `before` is the `[startAt, id]` of the previous page's last item. */
+export function listPlayHistory(database, { filter, before, limit }) {
+  return database.queryRows(sql`
+    SELECT ${selectSessionCard(filter.userId)}, sessions.viewer_attended AS attended, sessions.viewer_result AS result
+    FROM (
+      SELECT sessions.*, plays.attended AS viewer_attended, plays.result AS viewer_result
+      FROM (${selectPlays(filter)}) plays JOIN sessions ON sessions.id = plays.session_id
+      WHERE ${canSeeSession(filter.userId)}
+        AND ${before ? sql`(sessions.start_at, sessions.id) < (${before[0]}, ${before[1]})` : sql`true`}
+      ORDER BY sessions.start_at DESC, sessions.id DESC LIMIT ${limit}
+    ) sessions ORDER BY start_at DESC, id DESC`);
+}
