@@ -11,7 +11,7 @@ import {
 export const MIN_RADIUS_KM = 1;
 export const MAX_RADIUS_KM = 200;
 export const DEFAULT_RADIUS_KM = 25;
-export const PIN_KINDS = ['session', 'player'];
+export const PIN_KINDS = ['session', 'event', 'store', 'group', 'player'];
 
 const RADIUS_MESSAGE = `Choose a radius from ${MIN_RADIUS_KM} to ${MAX_RADIUS_KM} km`;
 

@@ -1,1 +1,5 @@
-export function endEvents() {}
+import { markEndedEventsPast } from '../models/events.js';
+
+export function endEvents({ database, clock }) {
+  return markEndedEventsPast(database, clock.getNow());
+}

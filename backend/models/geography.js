@@ -38,3 +38,23 @@ export function selectNearest({ table, coordinates, area, condition, limit }) {
     WHERE ${selectDistanceKm(sql`point`, area.centre)} <= ${area.radiusKm}
   ) ${table}`;
 }
+
+/**
+ * One page of the rows of the subquery `source` in `area`, with their distance in metres as `sort_key`.
+ * `after` is the `[sort_key, id]` of the previous page's last row. The index orders by distance only, so the scan takes
+ * every row that ties with the last one before `id` decides.
+ */
+export function selectNearestPage({ source, area, after, limit }) {
+  const centre = toPoint(area.centre);
+  const distance = sql`point <-> ${centre}`;
+  return sql`(
+    SELECT * FROM (
+      SELECT *, ${distance} AS sort_key FROM ${source} source
+      WHERE point <@ cube_enlarge(${centre}, ${area.radiusKm * 1000}, 3)
+        AND ${after ? sql`(${distance}, id) > (${after[0]}, ${after[1]})` : sql`true`}
+      ORDER BY sort_key FETCH FIRST ${limit} ROWS WITH TIES
+    ) candidates
+    WHERE ${selectDistanceKm(sql`point`, area.centre)} <= ${area.radiusKm}
+    ORDER BY sort_key, id LIMIT ${limit}
+  )`;
+}

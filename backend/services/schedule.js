@@ -1,12 +1,23 @@
 import { idSchema, instantSchema } from '@tablemoot/schemas/common';
 import { z } from 'zod';
-import { listScheduledSessions } from '../models/schedule.js';
+import { listScheduledEvents, listScheduledSessions } from '../models/schedule.js';
 import { buildPage, decodeCursor } from '../utils/pagination.js';
 
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
+function compareByStart(first, second) {
+  return first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
+}
+
 export async function getSchedule({ database, clock }, { viewerId, view, cursor, limit }) {
-  const after = decodeCursor(cursor, cursorSchema);
-  const rows = await listScheduledSessions(database, { viewerId, view, now: clock.getNow(), after, limit: limit + 1 });
-  return buildPage(rows, { limit, getCursorValues: (item) => [item.startAt, item.id] });
+  const search = { viewerId, view, now: clock.getNow(), after: decodeCursor(cursor, cursorSchema), limit: limit + 1 };
+  const [sessions, events] = await Promise.all([
+    listScheduledSessions(database, search),
+    view === 'invites' ? [] : listScheduledEvents(database, search),
+  ]);
+  const rows = [...sessions, ...events].sort(compareByStart);
+  return buildPage(view === 'past' ? rows.reverse() : rows, {
+    limit,
+    getCursorValues: (item) => [item.startAt, item.id],
+  });
 }
