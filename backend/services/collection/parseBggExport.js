@@ -44,6 +44,7 @@ function parseRecords(data) {
       // One delimiter for the whole file: unquoted names contain the others. Column names contain none.
       delimiter: data.toString().match(/[,;\t]/)?.[0],
       record_delimiter: ['\r\n', '\n', '\r'],
+      trim: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       to: MAX_ROW_COUNT + 1,

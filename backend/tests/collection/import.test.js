@@ -44,6 +44,7 @@ const ACCEPTED_FILES = {
       ROWS[0].map((name) => name.toUpperCase()),
     ),
   ),
+  'a line of spaces': buildCsv([...ROWS, ['   '], []]),
   'empty rows': buildCsv([[], ...ROWS, [], ROWS[0].map(() => '')]),
 };
 
@@ -83,6 +84,10 @@ test('stores a player count of 0 as unknown', async () => {
 
 test('keeps a comma in an unquoted name of a semicolon file', async () => {
   assert.deepEqual((await importFile('objectname;own\nAir, Land & Sea;1')).names, ['Air, Land & Sea']);
+});
+
+test('keeps the columns aligned after an empty cell of a tab-separated file', async () => {
+  assert.deepEqual((await importFile('rating\tobjectname\tcomment\town\n\tAzul\t\t1')).names, ['Azul']);
 });
 
 test('shortens a long name without splitting a character', async () => {
