@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sql from 'sql-template-tag';
+import { connectSocket, emitMessage, recordEvents, sendMessage } from '../support/chat.js';
 import { createGroupWithMembers } from '../support/community.js';
 import { createPlayer, insertBlock, listNotificationKinds } from '../support/players.js';
 import { useTestBackend } from '../support/useTestBackend.js';
@@ -115,12 +116,22 @@ test('hides a blocked member and keeps the count true', async () => {
   assert.deepEqual([body.members.length, body.memberCount], [1, 2]);
 });
 
-test('takes a removed member out of the chat', async () => {
+test('takes a removed member out of the chat at once, on an open socket too', async () => {
   const { organiser, group, path, members } = await createGroupWithMembers(backend, { memberCount: 1 });
+  const conversation = { id: group.chatId };
+  const organiserSocket = await connectSocket(backend, organiser);
+  const memberSocket = await connectSocket(backend, members[0]);
+  const receivedMessages = recordEvents(memberSocket, 'message:new');
+  await sendMessage(organiserSocket, conversation, { text: 'Before' });
 
   await organiser.delete(`${path}/members/${members[0].id}`);
+  await sendMessage(organiserSocket, conversation, { text: 'After' });
 
-  assert.equal(await isChatMember(group, members[0]), false);
+  assert.equal((await emitMessage(memberSocket, conversation)).error, 'not_available');
+  assert.deepEqual(
+    receivedMessages.map(({ text }) => text),
+    ['Before'],
+  );
 });
 
 test('requires approval for a removed member of an open group, even after a withdrawn request', async () => {
