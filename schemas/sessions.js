@@ -12,7 +12,12 @@ import {
 
 export const MIN_SEATS = 2;
 export const MAX_SEATS = 100;
+export const MAX_INTERVAL_WEEKS = 4;
+export const MIN_OCCURRENCE_COUNT = 2;
+export const MAX_OCCURRENCE_COUNT = 26;
 
+const INTERVAL_MESSAGE = `Repeat every 1 to ${MAX_INTERVAL_WEEKS} weeks`;
+const OCCURRENCE_MESSAGE = `Choose ${MIN_OCCURRENCE_COUNT} to ${MAX_OCCURRENCE_COUNT} dates`;
 const SEATS_MESSAGE = `Choose ${MIN_SEATS} to ${MAX_SEATS} seats`;
 
 const sessionFieldsSchema = z.object({
@@ -33,8 +38,16 @@ const sessionFieldsSchema = z.object({
   requiresApproval: z.boolean().optional(),
 });
 
+const recurrenceSchema = z.object({
+  intervalWeeks: z.int(INTERVAL_MESSAGE).min(1, INTERVAL_MESSAGE).max(MAX_INTERVAL_WEEKS, INTERVAL_MESSAGE),
+  occurrenceCount: z
+    .int(OCCURRENCE_MESSAGE)
+    .min(MIN_OCCURRENCE_COUNT, OCCURRENCE_MESSAGE)
+    .max(MAX_OCCURRENCE_COUNT, OCCURRENCE_MESSAGE),
+});
+
 export const createSessionSchema = sessionFieldsSchema
-  .extend({ clientId: idSchema.optional() })
+  .extend({ clientId: idSchema.optional(), recurrence: recurrenceSchema.nullish() })
   .refine((session) => session.placeKind !== 'store' || session.storeId, {
     path: ['storeId'],
     error: 'Choose a store',
@@ -47,11 +60,24 @@ export const createSessionSchema = sessionFieldsSchema
     },
   );
 
-export const updateSessionSchema = sessionFieldsSchema.partial();
+export const changeScopeSchema = z.object({ scope: z.enum(['single', 'following']).optional() });
 
-export const invitationSchema = z.object({
-  userIds: z.array(idSchema).min(1, 'Choose someone to invite').max(MAX_SEATS, `Invite at most ${MAX_SEATS} at a time`),
-});
+export const updateSessionSchema = sessionFieldsSchema.partial().extend(changeScopeSchema.shape);
+
+export const invitationSchema = z
+  .object({
+    userIds: z
+      .array(idSchema)
+      .min(1, 'Choose someone to invite')
+      .max(MAX_SEATS, `Invite at most ${MAX_SEATS} at a time`)
+      .optional(),
+    groupId: idSchema.optional(),
+    scope: z.enum(['single', 'series']).optional(),
+  })
+  .refine(({ userIds, groupId }) => Boolean(userIds) !== Boolean(groupId), {
+    path: ['userIds'],
+    error: 'Choose players or a group to invite',
+  });
 
 /** The default of `requiresApproval`: strangers must not get a home address without the host's consent. */
 export function isApprovalRecommended({ visibility, placeKind }) {

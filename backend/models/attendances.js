@@ -3,6 +3,8 @@ import { ATTENDEE_ORDER } from './sessionViews.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeUser, isFriendOf } from './visibility.js';
 
+const MAX_LISTED_ATTENDEES = 500;
+
 export async function findRsvp(database, { sessionId, userId }) {
   const attendance = await database.queryRow(sql`
     SELECT rsvp FROM attendances WHERE session_id = ${sessionId} AND user_id = ${userId}`);
@@ -19,10 +21,19 @@ export function upsertAttendances(database, { sessionId, userIds, rsvp, now }) {
   return database.execute(sql`
     INSERT INTO attendances (session_id, user_id, rsvp, rsvp_at)
     SELECT ${sessionId}, unnest(${userIds}::uuid[]), ${rsvp}, ${now}
-    ON CONFLICT (session_id, user_id) DO UPDATE SET rsvp = excluded.rsvp, rsvp_at = excluded.rsvp_at`);
+    ON CONFLICT (session_id, user_id) DO UPDATE
+    SET rsvp = excluded.rsvp, rsvp_at = excluded.rsvp_at, rsvp_sequence = excluded.rsvp_sequence, is_preapproved = false`);
 }
 
-/** Everyone sees who is going; only the host sees invitations and requests. */
+export function countAttendances(database, sessionId) {
+  return database.queryRow(sql`
+    SELECT count(*) FILTER (WHERE rsvp = 'going') AS "goingCount",
+      count(*) FILTER (WHERE rsvp = 'requested') AS "requestCount",
+      count(*) FILTER (WHERE rsvp = 'waitlisted') AS "waitlistCount"
+    FROM attendances WHERE session_id = ${sessionId}`);
+}
+
+/** Everyone sees who is going; only the host sees requests, the waitlist and invitations, in that order. */
 export function listAttendees(database, { sessionId, viewerId }) {
   return database.queryRows(sql`
     SELECT ${USER_SUMMARY} AS user, attendances.rsvp
@@ -31,7 +42,8 @@ export function listAttendees(database, { sessionId, viewerId }) {
     JOIN users ON users.id = attendances.user_id
     WHERE attendances.session_id = ${sessionId} AND ${canSeeUser(viewerId)}
       AND (attendances.rsvp = 'going' OR (sessions.host_id = ${viewerId} AND attendances.rsvp NOT IN ('left', 'removed')))
-    ORDER BY ${ATTENDEE_ORDER}`);
+    ORDER BY array_position(ARRAY['going', 'requested', 'waitlisted', 'invited'], attendances.rsvp), ${ATTENDEE_ORDER}
+    LIMIT ${MAX_LISTED_ATTENDEES}`);
 }
 
 /** The users among `userIds` that the host can see, with their relation to the host and the session. */

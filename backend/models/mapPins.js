@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { selectDistanceKm, selectNearest } from './geography.js';
+import { isNextMatchOfSeries } from './series.js';
 import { selectSessionCard } from './sessionViews.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeSession, canSeeUser } from './visibility.js';
@@ -7,15 +8,18 @@ import { canSeeSession, canSeeUser } from './visibility.js';
 const USER_COORDINATES = { lat: sql`coalesce(last_lat, home_lat)`, lng: sql`coalesce(last_lng, home_lng)` };
 
 export function listSessionPins(database, { viewerId, area, gameTypes, from, to, limit }) {
-  const sessions = selectNearest({
-    table: sql`sessions`,
-    coordinates: { lat: sql`pin_lat`, lng: sql`pin_lng` },
-    area,
-    limit,
-    condition: sql`
-      status = 'scheduled' AND end_at > ${from} AND ${to ? sql`start_at <= ${to}` : sql`true`}
-      AND ${gameTypes.length > 0 ? sql`game_type = ANY (${gameTypes})` : sql`true`} AND ${canSeeSession(viewerId)}`,
-  });
+  const selectMatches = (condition) =>
+    selectNearest({
+      table: sql`sessions`,
+      coordinates: { lat: sql`pin_lat`, lng: sql`pin_lng` },
+      area,
+      limit,
+      condition: sql`
+        status = 'scheduled' AND end_at > ${from} AND ${to ? sql`start_at <= ${to}` : sql`true`}
+        AND ${gameTypes.length > 0 ? sql`game_type = ANY (${gameTypes})` : sql`true`} AND ${canSeeSession(viewerId)}
+        AND ${condition}`,
+    });
+  const sessions = selectMatches(isNextMatchOfSeries(selectMatches));
   return database.queryRows(sql`
     SELECT ${selectSessionCard(viewerId)}, sessions.game_name AS title,
       ${selectDistanceKm(sql`sessions.point`, area.centre)} AS "distanceKm"

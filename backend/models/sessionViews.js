@@ -1,11 +1,21 @@
 import sql from 'sql-template-tag';
+import { canSeeGroup, selectViewerRole } from './groups.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeSession, canSeeSessionPlace, canSeeUser, selectViewerRsvp } from './visibility.js';
 
 const ATTENDEE_PREVIEW_COUNT = sql`3`;
 
 /** The host first, then in order of joining. */
-export const ATTENDEE_ORDER = sql`attendances.user_id <> sessions.host_id, attendances.rsvp_at, attendances.user_id`;
+export const ATTENDEE_ORDER = sql`attendances.user_id <> sessions.host_id, attendances.rsvp_sequence`;
+
+function selectViewerWaitlistPosition(viewerId) {
+  return sql`(
+    SELECT (
+      SELECT count(*) FROM attendances
+      WHERE session_id = own.session_id AND rsvp = 'waitlisted' AND rsvp_sequence <= own.rsvp_sequence
+    )
+    FROM attendances own WHERE own.session_id = sessions.id AND own.user_id = ${viewerId} AND own.rsvp = 'waitlisted')`;
+}
 
 /** What a session's card shows, for the `sessions` row in scope. */
 export function selectSessionCard(viewerId) {
@@ -20,7 +30,14 @@ export function selectSessionCard(viewerId) {
     CASE WHEN ${canSeePlace} THEN sessions.lng ELSE sessions.pin_lng END AS lng,
     NOT ${canSeePlace} AS "isApproximate",
     sessions.visibility, sessions.status, sessions.max_seats AS "maxSeats",
-    ${selectViewerRsvp(viewerId)} AS "viewerRsvp",
+    sessions.series_id AS "seriesId", sessions.interval_weeks AS "intervalWeeks", sessions.store_id AS "storeId",
+    (SELECT name FROM stores WHERE id = sessions.store_id AND NOT is_hidden) AS "storeName",
+    ${selectViewerRsvp(viewerId)} AS "viewerRsvp", ${selectViewerWaitlistPosition(viewerId)} AS "viewerWaitlistPosition",
+    (SELECT count(*) FROM attendances WHERE session_id = sessions.id AND rsvp = 'waitlisted') AS "waitlistCount",
+    (
+      SELECT CASE WHEN NOT attended THEN 'noShow' ELSE result END FROM attendances
+      WHERE session_id = sessions.id AND user_id = ${viewerId}
+    ) AS "viewerResult",
     (SELECT count(*) FROM attendances WHERE session_id = sessions.id AND rsvp = 'going') AS "goingCount",
     to_json(ARRAY(
       SELECT ${USER_SUMMARY} FROM attendances JOIN users ON users.id = attendances.user_id
@@ -32,9 +49,11 @@ export function selectSessionCard(viewerId) {
 /** `isVisible` is reported instead of filtered on, because leaving a private session still returns it once. */
 export function findSessionView(database, { sessionId, viewerId }) {
   return database.queryRow(sql`
-    SELECT ${selectSessionCard(viewerId)}, ${canSeeSession(viewerId)} AS "isVisible", sessions.description,
+    SELECT ${selectSessionCard(viewerId)}, ${canSeeSession(viewerId)} IS TRUE AS "isVisible", sessions.description,
       sessions.experience_level AS "experienceLevel", sessions.requires_approval AS "requiresApproval",
-      sessions.results_saved_at AS "resultsSavedAt",
+      sessions.results_saved_at AS "resultsSavedAt", groups.id AS "groupId", groups.name AS "groupName",
+      ${selectViewerRole(viewerId, sql`groups.id`)} AS "viewerGroupRole",
       (SELECT ${USER_SUMMARY} FROM users WHERE users.id = sessions.host_id) AS host
-    FROM sessions WHERE sessions.id = ${sessionId}`);
+    FROM sessions LEFT JOIN groups ON groups.id = sessions.group_id AND ${canSeeGroup(viewerId)}
+    WHERE sessions.id = ${sessionId}`);
 }

@@ -14,6 +14,12 @@ test('seats the host', async () => {
   assert.deepEqual([session.goingCount, session.viewerRsvp], [1, 'going']);
 });
 
+test('includes the host’s stats', async () => {
+  const { session } = await createSessionWithGuests(backend);
+
+  assert.deepEqual([session.hostStats.played, session.hostStats.attendanceRate], [0, null]);
+});
+
 test('stores 23:00Z when a London host enters 18:00 on 10 June in Chicago', async () => {
   const times = { startLocal: '2027-06-10T18:00', endLocal: '2027-06-10T21:00' };
 
