@@ -19,10 +19,10 @@ const REMINDER_FIELDS = sql`target_kind AS "targetKind", target_id AS "targetId"
 const REMIND_AT = sql`start_at - make_interval(hours => lead_hours)`;
 
 /**
- * Records up to `rowLimit` due reminders as sent and resolves to them, grouped by target with their `userIds`.
+ * Records the due reminders of up to `limit` targets as sent. Resolves to one row per target, with its `userIds`.
  * Only the shortest due lead time applies, so that a late run sends one reminder instead of two.
  */
-export function claimDueReminders(transaction, { leadHours, now, rowLimit }) {
+export function claimDueReminders(transaction, { leadHours, now, limit }) {
   return transaction.queryRows(sql`
     WITH due AS (
       SELECT participations.*, lead_hours FROM ${PARTICIPATIONS}
@@ -35,10 +35,11 @@ export function claimDueReminders(transaction, { leadHours, now, rowLimit }) {
           SELECT FROM sent_reminders AS sent
           WHERE (sent.start_at, sent.target_id, sent.user_id, sent.lead_hours)
             = (participations.start_at, participations.target_id, participations.user_id, lead_times.lead_hours))
-      ORDER BY start_at, target_id, user_id LIMIT ${rowLimit}
     ), claimed AS (
       INSERT INTO sent_reminders (start_at, target_id, user_id, lead_hours)
       SELECT start_at, target_id, user_id, lead_hours FROM due
+      WHERE target_id IN (SELECT DISTINCT target_id FROM due ORDER BY target_id LIMIT ${limit})
+      ORDER BY target_id, user_id
       ON CONFLICT DO NOTHING RETURNING target_id, user_id
     )
     SELECT ${REMINDER_FIELDS}, array_agg(user_id) AS "userIds"

@@ -11,17 +11,18 @@ import { renderNotification } from './renderNotification.js';
 
 const SYNC_PAGE_SIZE = 100;
 
-/** PostgreSQL requires `xmin:xmax:xip,…` to ascend as xmin, each xip, xmax, with every xip below xmax. */
-function isSnapshotOrdered(snapshot) {
+/** In `xmin:xmax:xip,…` PostgreSQL requires xmin ≤ each xip < xmax, ascending, and bounds whose low 32 bits are not 0. */
+function isSnapshotValid(snapshot) {
   const [xmin, xmax, ...activeIds] = snapshot.match(/\d+/g).map(Number);
   const ids = [xmin, ...activeIds, xmax];
-  return !activeIds.includes(xmax) && ids.every((id, index) => index === 0 || ids[index - 1] <= id);
+  const areBoundsValid = [xmin, xmax].every((id) => id % 2 ** 32 !== 0);
+  return areBoundsValid && !activeIds.includes(xmax) && ids.every((id, index) => index === 0 || ids[index - 1] <= id);
 }
 
 const snapshotSchema = z
   .string()
-  .regex(/^[1-9]\d{0,14}:\d{1,15}:(\d{1,15}(,\d{1,15})*)?$/, { abort: true })
-  .refine(isSnapshotOrdered);
+  .regex(/^\d{1,15}:\d{1,15}:(\d{1,15}(,\d{1,15})*)?$/, { abort: true })
+  .refine(isSnapshotValid);
 
 // Timestamps and sequences are assigned before the commit, so a cursor made of either would skip a slow transaction.
 // A snapshot names exactly the committed transactions. endSnapshot and position are set while more pages remain.
