@@ -98,13 +98,10 @@ export function markEndedSessions(transaction, { now, limit }) {
 /** The sessions that wait for the viewer, nearest deadline first. Unsaved ones must have ended after `endedAfter`. */
 export function listPendingResults(database, { viewerId, now, endedAfter, limit }) {
   return database.queryRows(sql`
-    SELECT ${selectSessionCard(viewerId)}, action, sessions.viewer_attended AS attended,
-      sessions.viewer_result AS result, results_revision AS "resultsRevision",
-      results_deadline_at AS "resultsDeadlineAt", ${IS_DISPUTED} AS "isDisputed"
+    SELECT ${selectSessionCard(viewerId)}, CASE WHEN host_id = ${viewerId} THEN 'record' ELSE 'confirm' END AS action,
+      results_revision AS "resultsRevision", results_deadline_at AS "resultsDeadlineAt", ${IS_DISPUTED} AS "isDisputed"
     FROM (
-      SELECT sessions.*, own.attended AS viewer_attended, own.result AS viewer_result,
-        CASE WHEN host_id = ${viewerId} THEN 'record' ELSE 'confirm' END AS action
-      FROM attendances own JOIN sessions ON sessions.id = own.session_id
+      SELECT sessions.* FROM attendances own JOIN sessions ON sessions.id = own.session_id
       WHERE own.user_id = ${viewerId} AND own.rsvp = 'going' AND status IN ('scheduled', 'awaitingResults')
         AND ${canSeeSession(viewerId)}
         AND CASE

@@ -67,10 +67,8 @@ export function findStats(database, filter) {
 /** Latest first. `before` is the `[startAt, id]` of the previous page's last item. */
 export function listPlayHistory(database, { filter, before, limit }) {
   return database.queryRows(sql`
-    SELECT ${selectSessionCard(filter.userId)}, sessions.viewer_attended AS attended, sessions.viewer_result AS result
-    FROM (
-      SELECT sessions.*, plays.attended AS viewer_attended, plays.result AS viewer_result
-      FROM (${selectPlays(filter)}) plays JOIN sessions ON sessions.id = plays.session_id
+    SELECT ${selectSessionCard(filter.userId)} FROM (
+      SELECT sessions.* FROM (${selectPlays(filter)}) plays JOIN sessions ON sessions.id = plays.session_id
       WHERE ${canSeeSession(filter.userId)}
         AND ${before ? sql`(sessions.start_at, sessions.id) < (${before[0]}, ${before[1]})` : sql`true`}
       ORDER BY sessions.start_at DESC, sessions.id DESC LIMIT ${limit}

@@ -146,9 +146,9 @@ test('stops prompting the host two weeks after the end', async () => {
 test('prompts a guest with their own result once saved', async () => {
   const { guests } = await createSavedSession(backend);
 
-  const [{ action, result }] = (await guests[0].get('/me/pending-results')).body.items;
+  const [{ action, viewerResult }] = (await guests[0].get('/me/pending-results')).body.items;
 
-  assert.deepEqual({ action, result }, { action: 'confirm', result: 'loss' });
+  assert.deepEqual({ action, viewerResult }, { action: 'confirm', viewerResult: 'loss' });
 });
 
 test('prompts the host and the undecided guest after a dispute', async () => {

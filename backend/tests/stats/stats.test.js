@@ -114,7 +114,7 @@ test('pages the history of one game, latest first', async () => {
   const secondPage = (await player.get('/me/stats/history', { gameName: 'azul', cursor: firstPage.nextCursor })).body;
 
   assert.deepEqual(
-    [...firstPage.items, ...secondPage.items].map((item) => item.result),
+    [...firstPage.items, ...secondPage.items].map((item) => item.viewerResult),
     ['draw', 'loss', 'win'],
   );
 });

@@ -4,7 +4,7 @@ import { createSessionWithGuests, hostSession } from './sessions.js';
 import { TEST_START_TIME } from './useTestBackend.js';
 
 /** An hour into the default session of `buildSession`. */
-export const SESSION_RUNNING_TIME = '2027-03-04T20:00:00Z';
+const SESSION_RUNNING_TIME = '2027-03-04T20:00:00Z';
 
 /** The body of `PUT /sessions/:id/results`. Each outcome is a result, or 'noShow'. */
 export function buildResults(players, outcomes) {
