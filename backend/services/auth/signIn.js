@@ -88,5 +88,5 @@ export async function verifySignInCode(context, { email, code }) {
 
   const account = await upsertAccount(database, { email, now });
   const tokens = await registerDevice(context, { accountId: account.id });
-  return { ...tokens, user: (await findOwnProfile(database, account.id)) ?? null };
+  return { ...tokens, accountId: account.id, user: (await findOwnProfile(database, account.id)) ?? null };
 }

@@ -34,7 +34,7 @@ test('signs in a new email with no user yet', async () => {
 
   const { body } = await verifyCode(email, code);
 
-  assert.deepEqual(Object.keys(body), ['accessToken', 'refreshToken', 'user']);
+  assert.deepEqual(Object.keys(body), ['accessToken', 'refreshToken', 'accountId', 'user']);
   assert.equal(body.user, null);
 });
 
