@@ -19,7 +19,7 @@ export function listSessionPins(database, { viewerId, area, gameTypes, from, to,
         AND ${gameTypes.length > 0 ? sql`game_type = ANY (${gameTypes})` : sql`true`} AND ${canSeeSession(viewerId)}
         AND ${condition}`,
     });
-  const sessions = selectMatches(isNextMatchOfSeries(selectMatches));
+  const sessions = selectMatches(isNextMatchOfSeries(selectMatches(sql`true`)));
   return database.queryRows(sql`
     SELECT ${selectSessionCard(viewerId)}, sessions.game_name AS title,
       ${selectDistanceKm(sql`sessions.point`, area.centre)} AS "distanceKm"

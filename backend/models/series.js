@@ -9,14 +9,17 @@ export function listSeriesCards(database, { seriesId, viewerId }) {
 }
 
 /**
- * A condition on the `sessions` row in scope: it is in no series, or it is the earliest match of its series.
- * `selectMatches(condition)` returns the search's matches that also satisfy `condition`, as a subquery.
+ * A condition on the `sessions` row in scope: no earlier date of its series matches the search.
+ * `matches` is the search as a subquery on `sessions`.
  */
-export function isNextMatchOfSeries(selectMatches) {
-  // The subquery shadows `sessions`, so `series` carries the outer row's series_id into it.
-  return sql`(sessions.series_id IS NULL OR sessions.id = (
-    SELECT next_match.id FROM (SELECT sessions.series_id AS id) series, LATERAL (
-      SELECT id FROM ${selectMatches(sql`series_id = series.id`)} ORDER BY start_at, occurrence_index LIMIT 1
-    ) next_match
+export function isNextMatchOfSeries(matches) {
+  // The CTE shadows the table, so `matches` reads only the earlier dates and cannot fall back on the spatial index.
+  return sql`(sessions.series_id IS NULL OR NOT EXISTS (
+    WITH sessions AS MATERIALIZED (
+      SELECT * FROM sessions earlier
+      WHERE earlier.series_id = sessions.series_id
+        AND (earlier.start_at, earlier.occurrence_index) < (sessions.start_at, sessions.occurrence_index)
+    )
+    SELECT FROM ${matches}
   ))`;
 }
