@@ -10,8 +10,9 @@ export const NO_POSITION_SORT_KEY = 1e9;
 
 const COMMON_GAME_PREVIEW_COUNT = sql`3`;
 
+/** The subquery builds the pattern once; a prepared statement would otherwise build it for every row. */
 function matchesText(column, q) {
-  return sql`${column} LIKE to_word_search_pattern(${q})`;
+  return sql`${column} LIKE (SELECT to_word_search_pattern(${q}))`;
 }
 
 function matchesGameName(q) {

@@ -91,6 +91,18 @@ test('matches the start of a word for a short text', async () => {
   assert.deepEqual(await listTitles({ q: 'xu' }), ['Mei Xu']);
 });
 
+test('matches nobody for a text of punctuation only', async () => {
+  await createSharingPlayer('% Dice');
+
+  assert.deepEqual(await listTitles({ q: '%' }), []);
+});
+
+test('finds a name in a script without spaces or case', async () => {
+  await createSharingPlayer('田中ゆき');
+
+  assert.deepEqual(await listTitles({ q: '田中' }), ['田中ゆき']);
+});
+
 test('finds a player by a game in their collection', async () => {
   await insertGames(await createSharingPlayer('Owner'), ['Brass: Birmingham']);
 
