@@ -1,0 +1,22 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../styles/tokens';
+import QueryRefreshControl from '../ui/QueryRefreshControl';
+
+/** A screen's scrolling body with the standard gutter and gaps. With `query`, it pulls to refresh. */
+export default function ScrollContent({ query, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      refreshControl={query && <QueryRefreshControl query={query} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },
+});

@@ -1,0 +1,55 @@
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { colors } from '../../styles/tokens';
+
+function useAndroidBack(onBack) {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+      return () => subscription.remove();
+    }
+  }, []);
+}
+
+/**
+ * Covers the app while mounted. It is a portal and not a native modal, so that toasts show above it and one overlay
+ * can replace another on iOS. Keep a text input's state inside `children`: props arrive one render late.
+ */
+export default function Overlay({ label, onClose, style, children }) {
+  const navigation = use(NavigationContext);
+  useAndroidBack(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <Animated.View
+          entering={FadeIn.duration(150)}
+          role="dialog"
+          aria-label={label}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        >
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+            {children}
+          </KeyboardAvoidingView>
+        </Animated.View>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});
