@@ -56,11 +56,15 @@ export default defineConfig([
       ],
     },
   },
-  { files: ['backend/**', 'dev/**', 'tests/**', '*.config.*'], languageOptions: { globals: globals.node } },
+  {
+    files: ['backend/**', 'dev/**', 'tests/**', '*.config.*'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   {
     // These directories hold no React code; their `use` functions are test fixtures.
     files: ['backend/**', 'tests/e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   { files: ['tests/app/**'], languageOptions: { globals: globals.jest } },
 ]);

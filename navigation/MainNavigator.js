@@ -1,0 +1,10 @@
+import { createLinking, navigationRef } from './linking';
+import { MAIN_ROUTES } from './routes';
+import StackNavigator from './StackNavigator';
+
+const linking = createLinking(MAIN_ROUTES);
+
+/** The app of a signed-in user with a profile: one stack around the tabs. */
+export default function MainNavigator() {
+  return <StackNavigator ref={navigationRef} routes={MAIN_ROUTES} linking={linking} />;
+}

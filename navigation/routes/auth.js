@@ -1,0 +1,8 @@
+export const SIGN_IN_ROUTES = {
+  Welcome: { getComponent: () => require('../../screens/auth/WelcomeScreen').default },
+  EnterCode: { getComponent: () => require('../../screens/auth/EnterCodeScreen').default },
+};
+
+export const PROFILE_SETUP_ROUTES = {
+  ProfileSetup: { getComponent: () => require('../../screens/profile/ProfileSetupScreen').default },
+};

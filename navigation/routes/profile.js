@@ -1,0 +1,3 @@
+export const PROFILE_ROUTES = {
+  EditProfile: { getComponent: () => require('../../screens/profile/EditProfileScreen').default },
+};

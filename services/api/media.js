@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const uploadImage = (file) => api.upload('/media', { file });

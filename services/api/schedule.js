@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const getSchedule = (params) => api.get('/me/schedule', params);

@@ -1,0 +1,39 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { showToast } from '../state/toastStore';
+import { RefusalError } from './errors';
+
+const STALE_TIME_MS = 15_000;
+const MAX_RETRY_COUNT = 2;
+
+const mutationCache = new MutationCache({
+  // Any change can affect any list, so every query becomes stale and the mounted ones refetch.
+  // A query opts out with `meta: {isIndependent: true}`, a mutation with `meta: {skipsInvalidation: true}`.
+  onSuccess(result, variables, mutationContext, mutation) {
+    if (!mutation.meta?.skipsInvalidation) {
+      queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+    }
+  },
+
+  // `meta: {showsOwnError: true}` suppresses the toast.
+  onError(error, variables, mutationContext, mutation) {
+    if (!mutation.meta?.showsOwnError) {
+      showToast(error.message, { tone: 'error' });
+    }
+    // A conflict or a missing entity means that the screen shows outdated data.
+    if (error.status === 404 || error.status === 409) {
+      queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+    }
+  },
+});
+
+export const queryClient = new QueryClient({
+  mutationCache,
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      retry: (failureCount, error) => !(error instanceof RefusalError) && failureCount < MAX_RETRY_COUNT,
+    },
+    // Offline, a mutation fails at once instead of waiting unseen.
+    mutations: { networkMode: 'always' },
+  },
+});
