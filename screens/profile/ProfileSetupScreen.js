@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createProfileSchema } from '@tablemoot/schemas/profile';
+import { useForm } from 'react-hook-form';
+import FormField from '../../components/form/FormField';
+import FormSection from '../../components/form/FormSection';
+import RadioGroup from '../../components/form/RadioGroup';
+import FormScreen from '../../components/layout/FormScreen';
+import HomeAreaField from '../../components/profile/HomeAreaField';
+import IdentityFields from '../../components/profile/IdentityFields';
+import IconButton from '../../components/ui/IconButton';
+import { LOCATION_SHARING_OPTIONS } from '../../constants/locationSharing';
+import useSignOut from '../../hooks/auth/useSignOut';
+import useSaveProfile from '../../hooks/profile/useSaveProfile';
+import useFormSubmission from '../../hooks/useFormSubmission';
+
+const DEFAULT_VALUES = { displayName: '', handle: '', avatarUrl: null, accountType: 'player', locationSharing: 'off' };
+
+export default function ProfileSetupScreen() {
+  const form = useForm({ resolver: zodResolver(createProfileSchema), defaultValues: DEFAULT_VALUES });
+  const saveProfile = useSaveProfile();
+  const submitForm = useFormSubmission({ form, mutation: saveProfile });
+  const signOut = useSignOut();
+
+  return (
+    <FormScreen
+      title="Set up your profile"
+      actions={<IconButton icon="logout" label="Sign out" onPress={signOut} />}
+      submitLabel="Continue"
+      onSubmit={submitForm}
+      isSubmitting={saveProfile.isPending}
+    >
+      <FormSection title="You">
+        <IdentityFields form={form} />
+      </FormSection>
+      <FormSection title="Where you play">
+        <HomeAreaField form={form} />
+        <FormField
+          form={form}
+          name="locationSharing"
+          input={RadioGroup}
+          label="Show me on the map"
+          options={LOCATION_SHARING_OPTIONS}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}
