@@ -1,24 +1,24 @@
 import { runScheduledJobs } from '../../backend/jobs/runScheduledJobs.js';
-import { startDevBackend } from '../backend/startDevBackend.js';
+import { seedChat } from './chat.js';
+import { seedCommunity } from './community.js';
 import { seedPlayers } from './players.js';
+import { seedRecord } from './record.js';
 import { createScene } from './scene.js';
+import { seedSeries } from './series.js';
 import { seedSessions } from './sessions.js';
 
-const SEED_STEPS = [seedPlayers, seedSessions];
+const SEED_STEPS = [seedPlayers, seedRecord, seedSessions, seedSeries, seedCommunity, seedChat];
 
-/** Creates the demo scene through the real services, dated from today. */
-export async function seedDemoData(databaseUrl) {
-  const backend = await startDevBackend({
-    environment: { DATABASE_URL: databaseUrl, PORT: '0', RATE_LIMITS: 'creations=10000,contacts=10000,messages=10000' },
-  });
-  try {
-    const scene = createScene(backend.context);
-    for (const runSeedStep of SEED_STEPS) {
-      await runSeedStep(scene);
-    }
-    scene.setClock(0);
-    await runScheduledJobs(backend.context);
-  } finally {
-    await backend.close();
+// Months of history are created in seconds, which the daily limits would refuse.
+const UNLIMITED_RATE_LIMITER = { async consume() {} };
+
+/** Creates the demo scene through the real services, dated from the present time of `context.clock`. */
+export async function seedScene(context) {
+  const scene = createScene({ ...context, rateLimiter: UNLIMITED_RATE_LIMITER });
+  for (const runSeedStep of SEED_STEPS) {
+    await runSeedStep(scene);
   }
+  scene.setClock(0);
+  await runScheduledJobs(context);
+  return scene;
 }

@@ -1,0 +1,32 @@
+import { showToast } from '../../state/toastStore';
+import DateTimeInput from './DateTimeInput';
+import { images } from './images';
+import { location } from './location';
+import MapView from './MapView';
+
+const describePhoneAction = (text) => showToast(`On a phone, this ${text}`, { tone: 'info' });
+
+/** Browser stand-ins for the adapters in device/. */
+export const device = {
+  DateTimeInput,
+  images,
+  location,
+  MapView,
+  calendar: {
+    async addEntry({ title }) {
+      describePhoneAction(`adds ${title} to your calendar`);
+      return { isDenied: false };
+    },
+  },
+  haptics: { playCommit() {} },
+  links: {
+    openSettings: () => describePhoneAction('opens the app’s settings'),
+    openDirections: (address) => describePhoneAction(`opens directions to ${address}`),
+    shareLink: ({ url }) => describePhoneAction(`shares ${url}`),
+  },
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    deleteItem: async (key) => localStorage.removeItem(key),
+  },
+};
