@@ -8,16 +8,19 @@ const ENGLAND = { countryCode: 'GB', regionCode: 'ENG', region: 'England', timez
 const ILLINOIS = { countryCode: 'US', regionCode: 'IL', region: 'Illinois', timezone: 'America/Chicago' };
 
 const TEST_PLACES = [
-  { name: 'London', ...LONDON, ...ENGLAND },
+  { name: 'London', ...LONDON },
   { name: 'Chicago', ...CHICAGO, ...ILLINOIS },
-  { name: 'Leeds', ...LEEDS, ...ENGLAND },
+  { name: 'Leeds', ...LEEDS },
 ];
 
+let lastPlaceId = 0;
+
 /** Stands in for the bundled place data, which only the place tests load. */
-export function insertTestPlaces(database) {
-  const records = TEST_PLACES.map(({ lat, lng, ...place }, index) => ({
+export function insertTestPlaces(database, places = TEST_PLACES) {
+  const records = places.map(({ lat, lng, ...place }) => ({
+    ...ENGLAND,
     ...place,
-    geonameId: index,
+    geonameId: (lastPlaceId += 1),
     latitude: lat,
     longitude: lng,
     population: 1000000,

@@ -10,14 +10,18 @@ export function generateHandle() {
   return `player_${randomBytes(5).toString('hex')}`;
 }
 
-/** A signed-in HTTP client without a profile. Its access token follows the clock, so it never expires. */
-export async function createAccount(backend) {
-  const email = `${generateHandle()}@example.com`;
+/** A signed-in HTTP client. Its access token follows the clock, so it never expires. */
+export async function signInAs(backend, email) {
   const { id } = await upsertAccount(backend.context.database, { email, now: backend.clock.getNow() });
   const tokens = await registerDevice(backend.context, { accountId: id });
   const { deviceId } = jwt.decode(tokens.accessToken);
   const getAccessToken = () => signAccessToken(backend.context, { id: deviceId, accountId: id });
   return { id, email, tokens, getAccessToken, ...createHttpClient(backend, getAccessToken) };
+}
+
+/** A new account without a profile. */
+export function createAccount(backend) {
+  return signInAs(backend, `${generateHandle()}@example.com`);
 }
 
 export function buildProfile(overrides) {

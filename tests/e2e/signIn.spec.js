@@ -1,0 +1,34 @@
+import { createPlayer } from '../../backend/tests/support/players.js';
+import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
+import { completeProfileSetup, getVisibleText, openTab, pressButton, signIn } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+test('a new user signs in by code and sets up a profile', async ({ backend, openApp }) => {
+  const page = await openApp();
+
+  await signIn(page, { backend, email: 'new@example.com' });
+  await completeProfileSetup(page, { displayName: 'Nia Adams', handle: 'nia' });
+  await openTab(page, 'Profile');
+
+  await expect(getVisibleText(page, '@nia · London')).toBeVisible();
+});
+
+test('Welcome offers a retry when the server is unreachable', async ({ openApp }) => {
+  const page = await openApp();
+  await page.route('**/auth/request-code', (route) => route.abort());
+
+  await page.getByLabel('Email address').fill('new@example.com');
+  await pressButton(page, 'Email me a code');
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+test('a link opened while signed out opens after sign-in', async ({ backend, openApp }) => {
+  const { path } = await createSessionWithGuests(backend, { gameName: 'Root' });
+  const player = await createPlayer(backend);
+  const page = await openApp({ path });
+
+  await signIn(page, { backend, email: player.email });
+
+  await expect(page.getByRole('heading', { name: 'Root' })).toBeVisible();
+});
