@@ -1,5 +1,6 @@
 import { startClock } from '../state/clockStore';
 import { setApiUrl } from './apiClient';
+import { startChat } from './chat/startChat';
 import { watchConnectivity } from './connectivity';
 import { restoreCredentials, subscribeToAccount } from './credentials';
 import { queryClient } from './queryClient';
@@ -8,7 +9,7 @@ import { queryClient } from './queryClient';
 export function startServices({ device, apiUrl }) {
   setApiUrl(apiUrl);
   watchConnectivity(apiUrl);
-  const stopFunctions = [startClock(), subscribeToAccount(() => queryClient.clear())];
+  const stopFunctions = [startClock(), startChat({ device, apiUrl }), subscribeToAccount(() => queryClient.clear())];
   restoreCredentials(device.secureStorage);
   return () => stopFunctions.forEach((stop) => stop());
 }

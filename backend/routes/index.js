@@ -1,8 +1,11 @@
 import { Router } from 'express';
 import { NotAvailableError } from '../errors.js';
 import { createAuthenticator, refuseSuspendedUser, requireProfile } from '../middleware/authentication.js';
+import { addAccountRoutes } from './account.js';
 import { addAuthRoutes } from './auth.js';
+import { addBlockRoutes } from './blocks.js';
 import { addCollectionRoutes } from './collection.js';
+import { addCompetitionRoutes } from './competitions.js';
 import { addConversationRoutes } from './conversations.js';
 import { addDiscoverRoutes } from './discover.js';
 import { addEventRoutes } from './events.js';
@@ -15,6 +18,7 @@ import { addMediaDownloadRoutes, addMediaUploadRoutes } from './media.js';
 import { addNotificationRoutes } from './notifications.js';
 import { addPlaceRoutes } from './places.js';
 import { addProfileRoutes, addProfileSetupRoutes } from './profile.js';
+import { addReportRoutes } from './reports.js';
 import { addResultRoutes } from './results.js';
 import { addScheduleRoutes } from './schedule.js';
 import { addSessionRoutes } from './sessions.js';
@@ -32,13 +36,17 @@ export function createApiRouter(context) {
   addMediaDownloadRoutes(router, context);
 
   router.use(createAuthenticator(context));
+  addAccountRoutes(router, context);
+
   router.use(refuseSuspendedUser);
   addProfileSetupRoutes(router, context);
   addMediaUploadRoutes(router, context);
   addPlaceRoutes(router, context);
 
   router.use(requireProfile);
+  addBlockRoutes(router, context);
   addCollectionRoutes(router, context);
+  addCompetitionRoutes(router, context);
   addConversationRoutes(router, context);
   addDiscoverRoutes(router, context);
   addEventRoutes(router, context);
@@ -47,6 +55,7 @@ export function createApiRouter(context) {
   addMapRoutes(router, context);
   addNotificationRoutes(router, context);
   addProfileRoutes(router, context);
+  addReportRoutes(router, context);
   addResultRoutes(router, context);
   addScheduleRoutes(router, context);
   addSessionRoutes(router, context);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useOwnProfile from '../../hooks/profile/useOwnProfile';
 import { colors, sizes, spacing } from '../../styles/tokens';
+import NotificationBell from '../notifications/NotificationBell';
 import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
@@ -37,6 +38,7 @@ export default function TabScreen({ title, createButton, children }) {
             onPress={() => navigation.navigate('HostSession')}
           />
         )}
+        <NotificationBell />
       </LinearGradient>
       <OfflineBanner />
       <Column isFlexible>{children}</Column>

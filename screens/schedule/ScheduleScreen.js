@@ -1,4 +1,5 @@
 import NextSessionCard from '../../components/schedule/NextSessionCard';
+import EventCard from '../../components/events/EventCard';
 import TabScreen from '../../components/layout/TabScreen';
 import SessionCard from '../../components/sessions/SessionCard';
 import EmptyState from '../../components/ui/EmptyState';
@@ -24,7 +25,9 @@ export default function ScheduleScreen({ navigation }) {
         query={scheduleQuery}
         getRows={({ items }) => insertHeadings(items, (listing, index) => getHeading(listing, index, now))}
         renderRow={(session) =>
-          session === scheduleQuery.data.items[0] ? (
+          session.kind === 'event' ? (
+            <EventCard event={session} />
+          ) : session === scheduleQuery.data.items[0] ? (
             <NextSessionCard session={session} />
           ) : (
             <SessionCard session={session} />

@@ -8,7 +8,6 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Cached entries hold garbage-collection timers, which would keep Jest's worker alive.
 afterEach(() => {
-  screen.unmount();
   queryClient.clear();
 });
 

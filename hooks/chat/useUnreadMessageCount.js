@@ -1,0 +1,3 @@
+export default function useUnreadMessageCount() {
+  return 0;
+}
