@@ -4,9 +4,11 @@ import express from 'express';
 import { PREVIEW_DIRECTORY } from '../../../dev/scripts/expoEnvironment.js';
 import { exportPreview } from '../../../dev/scripts/exportPreview.js';
 
-/** Bundles the preview once and serves it at `PREVIEW_URL`. Returns the teardown. */
+/** Bundles the preview once and serves it at `PREVIEW_URL`. `PREVIEW_SKIP_EXPORT=1` reuses the last bundle. */
 export default async function servePreview() {
-  await exportPreview();
+  if (!process.env.PREVIEW_SKIP_EXPORT) {
+    await exportPreview();
+  }
   const root = path.join(PREVIEW_DIRECTORY, 'dist');
   const server = express()
     .use(express.static(root))
