@@ -1,0 +1,29 @@
+import { colors } from '../../styles/tokens';
+
+export const EVENT_KIND_LABELS = { event: 'Event', competition: 'Competition' };
+
+const TAGS_BY_STATUS = {
+  cancelled: { label: 'Cancelled', color: colors.danger },
+  past: { label: 'Ended', color: colors.secondary },
+};
+
+export const TAGS_BY_REGISTRATION = {
+  registered: { label: 'Registered', color: colors.link },
+  checkedIn: { label: 'Checked in', color: colors.success },
+  waitlisted: { label: 'Waitlisted', color: colors.notice },
+  dropped: { label: 'Dropped', color: colors.secondary },
+};
+
+function getCapacityTag({ entryCap, registrationCount }) {
+  if (entryCap === null) {
+    return { label: registrationCount > 0 ? `${registrationCount} going` : 'Open', color: colors.success };
+  }
+  return registrationCount < entryCap
+    ? { label: `${registrationCount} / ${entryCap}`, color: colors.success }
+    : { label: 'Full', color: colors.danger };
+}
+
+/** The one fact that an event's card highlights: its status, the viewer's registration, or its capacity. */
+export function getEventTag(event) {
+  return TAGS_BY_STATUS[event.status] ?? TAGS_BY_REGISTRATION[event.viewerRegistration] ?? getCapacityTag(event);
+}
