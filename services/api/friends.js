@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const listFriends = (params) => api.get('/friends', params);

@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const searchGames = (text) => api.get('/games', { q: text });
