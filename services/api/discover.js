@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const searchDiscover = (params) => api.get('/discover', params);
