@@ -1,3 +1,4 @@
+import useSuspensionCheck from '../hooks/profile/useSuspensionCheck';
 import { createLinking, navigationRef } from './linking';
 import { MAIN_ROUTES } from './routes';
 import StackNavigator from './StackNavigator';
@@ -6,5 +7,6 @@ const linking = createLinking(MAIN_ROUTES);
 
 /** The app of a signed-in user with a profile: one stack around the tabs. */
 export default function MainNavigator() {
+  useSuspensionCheck();
   return <StackNavigator ref={navigationRef} routes={MAIN_ROUTES} linking={linking} />;
 }

@@ -9,6 +9,8 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 const http = axios.create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
+const suspensionListeners = new Set();
+
 let pendingRefresh = null;
 
 export function setApiUrl(apiUrl) {
@@ -18,6 +20,12 @@ export function setApiUrl(apiUrl) {
 /** Resolves a server path, such as an image's `url`, against the API's address. */
 export function resolveApiUrl(path) {
   return http.defaults.baseURL + path;
+}
+
+/** Calls `listener` when a request is refused because the account is suspended. Returns a function that unsubscribes. */
+export function subscribeToSuspension(listener) {
+  suspensionListeners.add(listener);
+  return () => suspensionListeners.delete(listener);
 }
 
 async function sendRequest(config, accessToken) {
@@ -32,6 +40,9 @@ async function sendRequest(config, accessToken) {
   }
   if (status < 300) {
     return data;
+  }
+  if (data?.error === 'account_suspended') {
+    suspensionListeners.forEach((listener) => listener());
   }
   // A 4xx without our error body came from a proxy or a captive portal, so it is no refusal.
   throw status < 500 && data?.error ? new RefusalError({ ...data, status }) : new ServerError(data?.message);

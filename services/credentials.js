@@ -3,17 +3,28 @@ import { useAuthStore } from '../state/authStore';
 const STORAGE_KEY = 'tablemoot.credentials';
 
 let secureStorage;
+let restorePromise;
 
 export function getCredentials() {
   return useAuthStore.getState().credentials;
 }
 
-/** Loads the stored credentials from `storage`, which later changes are also written to. */
-export async function restoreCredentials(storage) {
-  secureStorage = storage;
+async function loadCredentials(storage) {
   // An entry is unreadable after Android loses its keystore key; the user then signs in again.
   const storedText = await storage.getItem(STORAGE_KEY).catch(() => null);
   useAuthStore.setState({ isRestored: true, credentials: JSON.parse(storedText) });
+}
+
+/**
+ * Loads the stored credentials from `storage`, which later changes are also written to. The app and the background
+ * task share one load, because a second one could overwrite a token refresh that is in progress.
+ */
+export function restoreCredentials(storage) {
+  if (storage !== secureStorage) {
+    secureStorage = storage;
+    restorePromise = loadCredentials(storage);
+  }
+  return restorePromise;
 }
 
 export async function saveCredentials({ accountId, accessToken, refreshToken }) {

@@ -1,15 +1,16 @@
 import { startClock } from '../state/clockStore';
 import { setApiUrl } from './apiClient';
+import { startCache } from './cache/startCache';
 import { startChat } from './chat/startChat';
 import { watchConnectivity } from './connectivity';
-import { restoreCredentials, subscribeToAccount } from './credentials';
-import { queryClient } from './queryClient';
+import { restoreCredentials } from './credentials';
 
-/** Starts the app's long-lived services. Returns a function that stops them. */
-export function startServices({ device, apiUrl }) {
+/** Starts the app's long-lived services and calls `onRestored` once stored data is loaded. Returns a function that stops them. */
+export function startServices({ device, apiUrl, onRestored }) {
   setApiUrl(apiUrl);
   watchConnectivity(apiUrl);
-  const stopFunctions = [startClock(), startChat({ device, apiUrl }), subscribeToAccount(() => queryClient.clear())];
-  restoreCredentials(device.secureStorage);
+  const cache = startCache();
+  const stopFunctions = [cache.stop, startClock(), startChat({ device, apiUrl })];
+  restoreCredentials(device.secureStorage).then(cache.waitUntilRestored).then(onRestored);
   return () => stopFunctions.forEach((stop) => stop());
 }

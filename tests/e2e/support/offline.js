@@ -1,0 +1,14 @@
+/**
+ * Takes the page's device offline and restarts the app, at `path` if given. A phone holds the app's own files, so the
+ * preview's files are still served. `page.context().setOffline(false)` restores the connection.
+ */
+export async function restartOffline(page, path = '/') {
+  const context = page.context();
+  await context.route(`${process.env.PREVIEW_URL}/**`, async (route) => {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({ status: response.status, contentType: response.headers.get('content-type'), body });
+  });
+  await context.setOffline(true);
+  await page.goto(process.env.PREVIEW_URL + path);
+}
