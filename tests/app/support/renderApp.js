@@ -1,4 +1,4 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import axios from 'axios';
 import App from '../../../App';
 import { device } from '../../../device';
@@ -30,7 +30,7 @@ export async function pressButton(name) {
 }
 
 export async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function signIn({ backend, email }) {

@@ -46,3 +46,11 @@ export async function fillSessionForm(page, { gameName }) {
   await pickPlace(page, '12 High Street, London');
   await pressButton(page, 'Confirm place');
 }
+
+/** Drags the Map tab's map to the left by `distance` points. */
+export async function dragMap(page, { distance = 340 } = {}) {
+  await page.mouse.move(370, 220);
+  await page.mouse.down();
+  await page.mouse.move(370 - distance, 220, { steps: 10 });
+  await page.mouse.up();
+}
