@@ -1,1 +1,5 @@
-export const clipboard = {};
+import * as Clipboard from 'expo-clipboard';
+
+export const clipboard = {
+  copyText: (text) => Clipboard.setStringAsync(text),
+};

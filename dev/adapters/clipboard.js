@@ -1,1 +1,3 @@
-export const clipboard = {};
+export const clipboard = {
+  copyText: (text) => navigator.clipboard.writeText(text),
+};

@@ -1,3 +1,8 @@
+import useInbox from './useInbox';
+
+const selectUnreadCount = ({ pages }) => pages[0].totalUnreadCount;
+
+/** The unread messages in all unmuted conversations. */
 export default function useUnreadMessageCount() {
-  return 0;
+  return useInbox({ select: selectUnreadCount }).data ?? 0;
 }

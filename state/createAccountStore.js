@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+
+/** A zustand store that holds one account's state at a time, in the AsyncStorage row `tablemoot.<name>.<accountId>`. */
+export function createAccountStore(name, initialState) {
+  const useStore = create(() => initialState);
+  let storageKey = null;
+  let pendingLoad = Promise.resolve();
+
+  async function readState(key) {
+    const storedText = await AsyncStorage.getItem(key).catch(() => null);
+    if (storedText && key === storageKey) {
+      useStore.setState(JSON.parse(storedText));
+    }
+  }
+
+  return {
+    useStore,
+
+    /** Switches to the stored state of `accountId`, or to the initial state when it is null. */
+    load(accountId) {
+      storageKey = accountId ? `tablemoot.${name}.${accountId}` : null;
+      useStore.setState(initialState, true);
+      pendingLoad = storageKey ? readState(storageKey) : Promise.resolve();
+      return pendingLoad;
+    },
+
+    /** Applies `getChanges(state)` and resolves once it is stored. An update never crosses an account change. */
+    async update(getChanges) {
+      const key = storageKey;
+      await pendingLoad;
+      if (key && key === storageKey) {
+        useStore.setState(getChanges);
+        // With full storage the state stays in memory, and the next update writes all of it.
+        await AsyncStorage.setItem(key, JSON.stringify(useStore.getState())).catch(() => {});
+      }
+    },
+
+    async erase() {
+      useStore.setState(initialState, true);
+      await AsyncStorage.removeItem(storageKey);
+    },
+  };
+}
