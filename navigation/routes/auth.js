@@ -6,3 +6,11 @@ export const SIGN_IN_ROUTES = {
 export const PROFILE_SETUP_ROUTES = {
   ProfileSetup: { getComponent: () => require('../../screens/profile/ProfileSetupScreen').default },
 };
+
+export const STORE_SETUP_ROUTES = {
+  StoreSetup: { getComponent: () => require('../../screens/stores/StoreSetupScreen').default },
+};
+
+export const SUSPENDED_ROUTES = {
+  Suspended: { getComponent: () => require('../../screens/settings/SuspendedScreen').default },
+};

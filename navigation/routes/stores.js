@@ -1,1 +1,4 @@
-export const STORE_ROUTES = {};
+export const STORE_ROUTES = {
+  StorePage: { path: 'stores/:storeId', getComponent: () => require('../../screens/stores/StorePageScreen').default },
+  EditStore: { getComponent: () => require('../../screens/stores/EditStoreScreen').default },
+};

@@ -13,6 +13,11 @@ import useSignOut from '../../hooks/auth/useSignOut';
 import useSaveProfile from '../../hooks/profile/useSaveProfile';
 import useFormSubmission from '../../hooks/useFormSubmission';
 
+const ACCOUNT_TYPE_OPTIONS = [
+  { value: 'player', label: 'Player', icon: 'chess-pawn', description: 'Find games, host sessions and join groups' },
+  { value: 'store', label: 'Game store', icon: 'storefront', description: 'Also run a store page and post events' },
+];
+
 const DEFAULT_VALUES = { displayName: '', handle: '', avatarUrl: null, accountType: 'player', locationSharing: 'off' };
 
 export default function ProfileSetupScreen() {
@@ -31,6 +36,16 @@ export default function ProfileSetupScreen() {
     >
       <FormSection title="You">
         <IdentityFields form={form} />
+      </FormSection>
+      <FormSection title="Account type">
+        <FormField
+          form={form}
+          name="accountType"
+          input={RadioGroup}
+          label="Account type"
+          isLabelHidden
+          options={ACCOUNT_TYPE_OPTIONS}
+        />
       </FormSection>
       <FormSection title="Where you play">
         <HomeAreaField form={form} />
