@@ -1,1 +1,9 @@
-export const EVENT_ROUTES = {};
+export const EVENT_ROUTES = {
+  EventDetail: {
+    path: 'events/:eventId',
+    getComponent: () => require('../../screens/events/EventDetailScreen').default,
+  },
+  EventEntrants: { getComponent: () => require('../../screens/events/EventEntrantsScreen').default },
+  CreateEvent: { path: 'events/new', getComponent: () => require('../../screens/events/CreateEventScreen').default },
+  EditEvent: { getComponent: () => require('../../screens/events/EditEventScreen').default },
+};

@@ -1,0 +1,34 @@
+import useNow from '../../hooks/useNow';
+import { colors } from '../../styles/tokens';
+import Banner from '../ui/Banner';
+
+function getBannerProps({ status, startAt, viewerRegistration, waitlistPosition, isRegistrationOpen }, now) {
+  if (status === 'cancelled') {
+    return { icon: 'calendar-remove', color: colors.danger, message: 'This event was cancelled' };
+  }
+  if (status === 'past') {
+    return { icon: 'flag-checkered', color: colors.secondary, message: 'This event has ended' };
+  }
+  if (viewerRegistration === 'removed') {
+    return { icon: 'account-remove', color: colors.danger, message: 'The organiser removed your entry' };
+  }
+  if (viewerRegistration === 'registered' && now < new Date(startAt)) {
+    return { icon: 'check-circle', color: colors.success, message: 'You’re registered' };
+  }
+  if (viewerRegistration === 'waitlisted' && isRegistrationOpen) {
+    return {
+      icon: 'timer-sand',
+      message: `You’re #${waitlistPosition} on the waitlist. We’ll tell you if you get in.`,
+    };
+  }
+  if ([null, 'waitlisted'].includes(viewerRegistration) && !isRegistrationOpen) {
+    return { icon: 'lock-clock', color: colors.secondary, message: 'Registration has closed' };
+  }
+  return null;
+}
+
+/** The event's status or the viewer's registration, when either needs saying. */
+export default function EventStatusBanner({ event }) {
+  const bannerProps = getBannerProps(event, useNow());
+  return bannerProps && <Banner {...bannerProps} />;
+}
