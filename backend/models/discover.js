@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { selectDistanceKm, selectNearestPage } from './geography.js';
 import { canSeeGroup, selectGroupCard } from './groups.js';
+import { matchesText } from './textSearch.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeUser, isFriendOf } from './visibility.js';
 
@@ -9,11 +10,6 @@ const EXACT_HANDLE_SORT_KEY = -1;
 export const NO_POSITION_SORT_KEY = 1e9;
 
 const COMMON_GAME_PREVIEW_COUNT = sql`3`;
-
-/** The subquery builds the pattern once; a prepared statement would otherwise build it for every row. */
-function matchesText(column, q) {
-  return sql`${column} LIKE (SELECT to_word_search_pattern(${q}))`;
-}
 
 function matchesGameName(q) {
   return matchesText(sql`(' ' || name_key)`, q);

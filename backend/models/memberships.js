@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { matchesText } from './textSearch.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeUser } from './visibility.js';
 
@@ -43,11 +44,12 @@ export function findSeniorMember(database, groupId) {
 }
 
 /** Requests, then organisers, then members. `after` is the `[rank, joinedAt, user id]` of the previous page's last row. */
-export function listMembers(database, { groupId, viewerId, states, roles, after, limit }) {
+export function listMembers(database, { groupId, viewerId, states, roles, q, after, limit }) {
   return database.queryRows(sql`
     SELECT ${USER_SUMMARY} AS user, role, state, joined_at AS "joinedAt", ${MEMBER_RANK} AS rank
     FROM memberships JOIN users ON users.id = memberships.user_id
     WHERE group_id = ${groupId} AND state = ANY (${states}) AND role = ANY (${roles}) AND ${canSeeUser(viewerId)}
+      AND ${q ? matchesText(sql`users.search_text`, q) : sql`true`}
       AND ${after ? sql`(${MEMBER_RANK}, joined_at, user_id) > (${after[0]}, ${after[1]}, ${after[2]})` : sql`true`}
     ORDER BY rank, joined_at, user_id LIMIT ${limit}`);
 }

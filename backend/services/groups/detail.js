@@ -25,7 +25,7 @@ function getPermissions(group) {
   };
 }
 
-async function getMemberPage(database, { group, viewerId, state, cursor, limit }) {
+async function getMemberPage(database, { group, viewerId, state, q, cursor, limit }) {
   const { canManageMembers, canSeeMembers } = getPermissions(group);
   const visibleStates = canManageMembers ? ['requested', 'active'] : ['active'];
   const rows = await listMembers(database, {
@@ -33,6 +33,7 @@ async function getMemberPage(database, { group, viewerId, state, cursor, limit }
     viewerId,
     states: visibleStates.filter((visibleState) => !state || visibleState === state),
     roles: canSeeMembers ? ['organiser', 'member'] : ['organiser'],
+    q: q?.replace(/^@\s*/, ''),
     after: decodeCursor(cursor, cursorSchema),
     limit: limit + 1,
   });

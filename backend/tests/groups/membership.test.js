@@ -177,3 +177,18 @@ test('keeps one of two organisers who leave at once', async () => {
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
 });
+
+test('finds a member by name, ignoring case and accents', async () => {
+  const { organiser, path } = await createGroupWithMembers(backend, { memberCount: 1 });
+  const member = await createPlayer(backend, { displayName: 'Zoë Łucka' });
+  await member.post(`${path}/join`);
+
+  assert.deepEqual(await listMemberIds(organiser, path, { q: 'zoe lucka' }), [member.id]);
+});
+
+test('keeps the members of an approval group out of a non-member’s search', async () => {
+  const { members, path } = await createGroupWithMembers(backend, { joinPolicy: 'approval', memberCount: 1 });
+  const outsider = await createPlayer(backend);
+
+  assert.deepEqual(await listMemberIds(outsider, path, { q: `@${members[0].profile.handle}` }), []);
+});
