@@ -2,6 +2,7 @@ import { Linking, Platform, Share } from 'react-native';
 
 export const links = {
   openSettings: () => Linking.openSettings(),
+  openEmail: (address) => Linking.openURL(`mailto:${address}`),
 
   /** Searches by text, because the maps app knows streets and our pin is placed by hand. */
   openDirections(address) {

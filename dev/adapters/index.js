@@ -31,6 +31,7 @@ export const device = {
   haptics: { playCommit() {} },
   links: {
     openSettings: () => describePhoneAction('opens the app’s settings'),
+    openEmail: (address) => describePhoneAction(`starts an email to ${address}`),
     openDirections: (address) => describePhoneAction(`opens directions to ${address}`),
     shareLink: ({ url }) => describePhoneAction(`shares ${url}`),
   },

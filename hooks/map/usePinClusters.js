@@ -32,7 +32,7 @@ export default function usePinClusters(pins, zoom) {
       geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
       properties: pin,
     }));
-    return new Supercluster({ radius: 32, extent: 256, maxZoom: MAX_CLUSTER_ZOOM }).load(points);
+    return new Supercluster({ radius: 26, extent: 256, maxZoom: MAX_CLUSTER_ZOOM }).load(points);
   }, [pins]);
 
   return useMemo(

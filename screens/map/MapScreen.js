@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -13,11 +14,12 @@ import Column from '../../components/ui/Column';
 import useMapSearch from '../../hooks/map/useMapSearch';
 import usePositionReporting from '../../hooks/map/usePositionReporting';
 import { setMapArea } from '../../state/mapStore';
-import { spacing } from '../../styles/tokens';
+import { colors, spacing, withOpacity } from '../../styles/tokens';
 import { getVisibleArea } from '../../utils/mapRegions';
 
-const CONTROLS_HEIGHT = 116;
+const CONTROLS_HEIGHT = 112;
 const DEFAULT_SHEET_FRACTION = 0.42;
+const TOP_FADE = [withOpacity(colors.page, 0.9), withOpacity(colors.page, 0)];
 const NO_PINS = [];
 
 export default function MapScreen() {
@@ -54,6 +56,7 @@ export default function MapScreen() {
         onMove={(region) => setMove({ region, focusKey: focus.key })}
         onSelectPins={(selectedPins) => setSelection({ selectedPins, pins })}
       />
+      <LinearGradient colors={TOP_FADE} style={[styles.fade, { height: view.coveredTop + spacing.xl }]} />
       <Column gap="sm" style={[styles.controls, { top: insets.top + spacing.md }]}>
         <MapSearchBar areaName={areaName} />
         <MapChips />
@@ -78,6 +81,7 @@ export default function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  fade: { pointerEvents: 'none' },
   controls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   notices: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
 });
