@@ -1,0 +1,3 @@
+import { api } from '../apiClient';
+
+export const getUserProfile = (userId) => api.get(`/users/${userId}`);
