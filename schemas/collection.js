@@ -5,7 +5,7 @@ export const MAX_COLLECTION_SIZE = 10_000;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_PLAYER_COUNT = 999;
 
-const MAX_NOTE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 200;
 const PLAYER_COUNT_MESSAGE = `Choose 1 to ${MAX_PLAYER_COUNT} players`;
 
 const playerCountSchema = z
