@@ -1,6 +1,10 @@
-export const CHAT_KEY = ['chat'];
-export const INBOX_KEY = [...CHAT_KEY, 'inbox'];
+export const INBOX_KEY = ['inbox'];
 
-export const getConversationKey = (conversationId) => [...CHAT_KEY, 'conversation', conversationId];
+const CONVERSATION_KEY = ['conversation'];
+const MESSAGES_KEY = ['messages'];
+
+export const CHAT_KEYS = [INBOX_KEY, CONVERSATION_KEY, MESSAGES_KEY];
+
+export const getConversationKey = (conversationId) => [...CONVERSATION_KEY, conversationId];
 export const getMembersKey = (conversationId) => [...getConversationKey(conversationId), 'members'];
-export const getMessagesKey = (conversationId) => [...CHAT_KEY, 'messages', conversationId];
+export const getMessagesKey = (conversationId) => [...MESSAGES_KEY, conversationId];

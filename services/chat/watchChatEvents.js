@@ -1,7 +1,7 @@
 import { queryClient } from '../queryClient';
 import { emitSocketEvent, subscribeToSocketEvent } from '../socket';
 import { storeMessage } from './messageCache';
-import { CHAT_KEY, getConversationKey, INBOX_KEY } from './queryKeys';
+import { CHAT_KEYS, getConversationKey, INBOX_KEY } from './queryKeys';
 
 const INBOX_REFRESH_DELAY_MS = 300;
 
@@ -35,7 +35,7 @@ export function watchChatEvents(accountId) {
       // A failed registration is repeated on the next connect.
       emitSocketEvent('push:register').catch(() => {});
       // Events are delivered at most once, so anything may have been missed.
-      queryClient.invalidateQueries({ queryKey: CHAT_KEY });
+      CHAT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
     },
     'message:new': handleMessage,
     'message:updated': handleMessage,

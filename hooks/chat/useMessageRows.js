@@ -1,0 +1,32 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { fetchOlderMessages, getMessagesQueryOptions, trimMessages } from '../../services/chat/messageCache';
+import { useAuthStore } from '../../state/authStore';
+import { useOutboxStore } from '../../state/outboxStore';
+import { buildMessageRows } from '../../utils/messageRows';
+import useMarkRead from './useMarkRead';
+
+/** The rows of the conversation on screen, which it marks as read. `olderMessages.mutate()` prepends a page. */
+export default function useMessageRows(conversation) {
+  const { id, lastMessage, readPositions } = conversation;
+  const accountId = useAuthStore((state) => state.credentials?.accountId);
+  const entries = useOutboxStore(useShallow((state) => state.entries.filter((entry) => entry.queueKey === id)));
+  const messagesQuery = useQuery(getMessagesQueryOptions(id));
+  const olderMessages = useMutation({
+    mutationFn: () => fetchOlderMessages(id),
+    meta: { skipsInvalidation: true, showsOwnError: true },
+  });
+  const { data: messages, isPaused } = messagesQuery;
+
+  useEffect(() => () => trimMessages(id), [id]);
+  useMarkRead(conversation, messages?.at(-1)?.sequence ?? 0);
+
+  const rows = useMemo(() => {
+    // Offline with no cached history, the Inbox's last message is all that is known.
+    const fallbackMessages = isPaused && lastMessage ? [lastMessage] : [];
+    return buildMessageRows({ messages: messages ?? fallbackMessages, entries, accountId, readPositions });
+  }, [messages, isPaused, lastMessage, entries, accountId, readPositions]);
+
+  return { rows, messagesQuery, olderMessages, hasOlderMessages: messages?.[0]?.sequence > 1 };
+}
