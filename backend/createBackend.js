@@ -1,18 +1,26 @@
+import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import cron from 'node-cron';
+import { createChannelListener } from './adapters/channelListener.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
 import { runScheduledJobs } from './jobs/runScheduledJobs.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
 import { createApiRouter } from './routes/index.js';
+import { handleModerationNotification } from './services/moderation.js';
 import { addSocketHandlers } from './sockets/addSocketHandlers.js';
 import { createRealtime } from './sockets/createRealtime.js';
 import { createSocketServer } from './sockets/createSocketServer.js';
 
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** Any database role can LISTEN on a channel whose name it knows, and the socket relay carries message text. */
+function deriveRelayChannelPrefix({ secretKey }) {
+  return `relay_${createHmac('sha256', secretKey).update('socket relay').digest('hex').slice(0, 32)}`;
+}
 
 function createExpressApp(context, extraRouter) {
   const app = express();
@@ -39,7 +47,7 @@ function createExpressApp(context, extraRouter) {
  * `createPushGateway(realtime)` returns a PushGateway: `register({userId, deviceId})` and `send(userId, payload)`.
  */
 export function createBackend({ config, database, logger, clock, mailer, createPushGateway, extraRouter }) {
-  const socketServer = createSocketServer({ database, logger });
+  const socketServer = createSocketServer({ database, logger, channelPrefix: deriveRelayChannelPrefix(config) });
   const realtime = createRealtime(socketServer);
   const context = {
     config,
@@ -55,6 +63,12 @@ export function createBackend({ config, database, logger, clock, mailer, createP
   addSocketHandlers(socketServer, context);
   socketServer.attach(httpServer);
   const jobTask = cron.createTask('* * * * *', () => runScheduledJobs(context), { noOverlap: true });
+  const moderationListener = createChannelListener({
+    databaseUrl: config.databaseUrl,
+    channel: 'moderation',
+    logger,
+    onNotification: (payload) => handleModerationNotification(context, payload),
+  });
 
   return {
     context,
@@ -63,12 +77,14 @@ export function createBackend({ config, database, logger, clock, mailer, createP
     /** Resolves to the bound port. */
     async listen() {
       await once(httpServer.listen(config.port, config.host), 'listening');
+      await moderationListener.connect();
       return httpServer.address().port;
     },
 
     /** Stops accepting work and waits for the requests in progress. */
     async close() {
       await jobTask.destroy();
+      await moderationListener.close();
       // This closes httpServer too.
       await socketServer.close();
     },

@@ -10,6 +10,7 @@ export const DEFAULT_RATE_LIMITS = {
   codesPerAddress: { count: 300, ...HOUR, itemLabel: 'codes from this network' },
   messages: { count: 120, ...MINUTE, itemLabel: 'messages' },
   uploads: { count: 60, ...HOUR, itemLabel: 'uploads' },
+  exports: { count: 10, ...HOUR, itemLabel: 'data downloads' },
   creations: { count: 200, ...DAY, itemLabel: 'new listings and invitations' },
   contacts: { count: 50, ...DAY, itemLabel: 'friend requests, new chats and reports' },
 };

@@ -13,11 +13,17 @@ function parseRateLimitOverrides(text) {
   return Object.fromEntries(pairs.map(([name, count]) => [name.trim(), Number(count)]));
 }
 
+/** Takes `address` or `Name <address>`. */
+function extractEmailAddress(mailbox) {
+  return mailbox.match(/<(.+)>/)?.[1] ?? mailbox;
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string('is not set').min(1, 'is not set'),
   JWT_SECRET: z.string('is not set').min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('is not set').min(1, 'is not set'),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().default('0.0.0.0'),
@@ -38,6 +44,7 @@ export function readConfig(environment) {
     secretKey: createSecretKey(variables.JWT_SECRET, 'utf8'),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
+    supportEmail: variables.SUPPORT_EMAIL ?? extractEmailAddress(variables.MAIL_FROM),
     publicUrl: variables.PUBLIC_URL.replace(/\/$/, ''),
     port: variables.PORT,
     host: variables.HOST,

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { UnauthenticatedError } from '../errors.js';
 import { roundCoordinate } from './geography.js';
 
 /** A UserSummary of the `users` row in scope. */
@@ -21,9 +22,12 @@ export function findUserByHandle(database, handle) {
   return database.queryRow(sql`SELECT id FROM users WHERE handle = ${handle}`);
 }
 
-/** Serialises transactions that act for one user. */
-export function lockUser(transaction, userId) {
-  return transaction.execute(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+/** Serialises transactions that act for one user, and refuses one that waited for the account's deletion. */
+export async function lockUser(transaction, userId) {
+  const user = await transaction.queryRow(sql`SELECT status FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+  if (user?.status === 'deleted') {
+    throw new UnauthenticatedError();
+  }
 }
 
 export function insertUserIfMissing(database, { userId, displayName, accountType, now }) {

@@ -41,7 +41,8 @@ export function canSeeSession(viewerId) {
   ))`;
 }
 
-/** Whether the viewer may have the address and true point of the `sessions` row in scope. */
+/** Whether the viewer may have the address and true point of the `sessions` row in scope. Account deletion erases both. */
 export function canSeeSessionPlace(viewerId) {
-  return sql`(sessions.place_kind <> 'private' OR ${selectViewerRsvp(viewerId)} IS NOT DISTINCT FROM 'going')`;
+  return sql`(sessions.place_kind <> 'private'
+    OR (sessions.address IS NOT NULL AND ${selectViewerRsvp(viewerId)} IS NOT DISTINCT FROM 'going'))`;
 }

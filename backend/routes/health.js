@@ -4,4 +4,8 @@ export function addHealthRoutes(router, context) {
   router.get('/health', async (request, response) => {
     response.json(await checkHealth(context));
   });
+
+  router.get('/about', (request, response) => {
+    response.json({ supportEmail: context.config.supportEmail });
+  });
 }
