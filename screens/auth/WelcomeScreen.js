@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestCodeSchema } from '@tablemoot/schemas/auth';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import CoverMosaic from '../../components/auth/CoverMosaic';
 import Wordmark from '../../components/auth/Wordmark';
 import FormField from '../../components/form/FormField';
 import TextField from '../../components/form/TextField';
+import GuidelinesSheet from '../../components/settings/GuidelinesSheet';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
@@ -17,6 +19,7 @@ import { colors, sizes, spacing } from '../../styles/tokens';
 
 export default function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const [areGuidelinesOpen, setAreGuidelinesOpen] = useState(false);
   const form = useForm({ resolver: zodResolver(requestCodeSchema), defaultValues: { email: '' } });
   const requestCode = useRequestCode();
   const submitEmail = form.handleSubmit(({ email }) =>
@@ -64,10 +67,14 @@ export default function WelcomeScreen({ navigation }) {
           isBusy={requestCode.isPending}
           onPress={submitEmail}
         />
-        <Typography variant="caption" color={colors.muted} align="center">
-          No password needed.
-        </Typography>
+        <Column>
+          <Typography variant="caption" color={colors.muted} align="center">
+            No password needed. By continuing you agree to our
+          </Typography>
+          <Button variant="link" label="Community guidelines" onPress={() => setAreGuidelinesOpen(true)} />
+        </Column>
       </Column>
+      {areGuidelinesOpen && <GuidelinesSheet onClose={() => setAreGuidelinesOpen(false)} />}
     </KeyboardAwareScrollView>
   );
 }
