@@ -1,16 +1,19 @@
-import { idSchema, instantSchema } from '@tablemoot/schemas/common';
-import { z } from 'zod';
 import { listScheduledEvents, listScheduledSessions } from '../models/schedule.js';
 import { buildPage, decodeCursor } from '../utils/pagination.js';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
+import { timeCursorSchema } from '../utils/timeCursor.js';
 
 function compareByStart(first, second) {
   return first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
 }
 
 export async function getSchedule({ database, clock }, { viewerId, view, cursor, limit }) {
-  const search = { viewerId, view, now: clock.getNow(), after: decodeCursor(cursor, cursorSchema), limit: limit + 1 };
+  const search = {
+    viewerId,
+    view,
+    now: clock.getNow(),
+    after: decodeCursor(cursor, timeCursorSchema),
+    limit: limit + 1,
+  };
   const [sessions, events] = await Promise.all([
     listScheduledSessions(database, search),
     view === 'invites' ? [] : listScheduledEvents(database, search),

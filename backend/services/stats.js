@@ -1,14 +1,11 @@
-import { idSchema, instantSchema } from '@tablemoot/schemas/common';
 import { format, parseISO, subMonths } from 'date-fns';
-import { z } from 'zod';
 import { listFrequentOpponents } from '../models/headToHead.js';
 import { findLastGame, findStats, listPlayHistory } from '../models/stats.js';
 import { buildPage, decodeCursor } from '../utils/pagination.js';
+import { timeCursorSchema } from '../utils/timeCursor.js';
 
 const CHART_MONTH_COUNT = 12;
 const MAX_OPPONENT_COUNT = 10;
-
-const historyCursorSchema = z.tuple([instantSchema, idSchema]);
 
 /** The months up to `rangeEnd`, oldest first, with the empty ones filled in. */
 function buildMonths(playedByMonth, rangeEnd) {
@@ -33,7 +30,7 @@ export async function getStats({ database, clock }, filter) {
 }
 
 export async function getPlayHistory({ database }, { cursor, limit, ...filter }) {
-  const before = decodeCursor(cursor, historyCursorSchema);
+  const before = decodeCursor(cursor, timeCursorSchema);
   const rows = await listPlayHistory(database, { filter, before, limit: limit + 1 });
   return buildPage(rows, { limit, getCursorValues: (item) => [item.startAt, item.id] });
 }

@@ -17,7 +17,7 @@ export function getDevDatabaseUrl() {
   return `postgresql://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(host)}:${port}/tablemoot_dev`;
 }
 
-function replaceDatabaseName(databaseUrl, databaseName) {
+export function replaceDatabaseName(databaseUrl, databaseName) {
   return Object.assign(new URL(databaseUrl), { pathname: `/${databaseName}` }).href;
 }
 

@@ -2,13 +2,23 @@ import { runScheduledJobs } from '../../backend/jobs/runScheduledJobs.js';
 import { seedChat } from './chat.js';
 import { seedCommunity } from './community.js';
 import { seedCompetitions } from './competitions.js';
+import { seedLinkedSessions } from './linkedSessions.js';
 import { seedPlayers } from './players.js';
 import { seedRecord } from './record.js';
 import { createScene } from './scene.js';
 import { seedSeries } from './series.js';
 import { seedSessions } from './sessions.js';
 
-const SEED_STEPS = [seedPlayers, seedRecord, seedSessions, seedSeries, seedCommunity, seedCompetitions, seedChat];
+const SEED_STEPS = [
+  seedPlayers,
+  seedRecord,
+  seedSessions,
+  seedSeries,
+  seedCommunity,
+  seedLinkedSessions,
+  seedCompetitions,
+  seedChat,
+];
 
 // Months of history are created in seconds, which the daily limits would refuse.
 const UNLIMITED_RATE_LIMITER = { async consume() {} };

@@ -87,9 +87,12 @@ test('"Search this area" reloads the results after a pan', async ({ backend, ope
   await getSessionPin(page, 'Azul').waitFor();
 
   await dragMap(page);
-  await pressButton(page, 'Search this area');
 
-  await expect(getVisibleText(page, 'No games here yet')).toBeVisible();
+  // The button can appear while the map still glides; it returns when the map settles.
+  await expect(async () => {
+    await pressButton(page, 'Search this area');
+    await expect(getVisibleText(page, 'No games here yet')).toBeVisible({ timeout: 5000 });
+  }).toPass();
 });
 
 test('the app reports the position of a player who shares it', async ({ backend, openApp }) => {
