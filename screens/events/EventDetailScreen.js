@@ -18,6 +18,7 @@ import Tag from '../../components/ui/Tag';
 import Typography from '../../components/ui/Typography';
 import { GAME_TYPE_DETAILS } from '../../constants/gameTypes';
 import useEvent from '../../hooks/events/useEvent';
+import useAreaCaption from '../../hooks/places/useAreaCaption';
 import { colors, gameTypeColors } from '../../styles/tokens';
 
 function EventTags({ event: { eventKind, gameType } }) {
@@ -26,6 +27,17 @@ function EventTags({ event: { eventKind, gameType } }) {
       <Tag label={EVENT_KIND_LABELS[eventKind]} color={colors.text} />
       {gameType && <Tag label={GAME_TYPE_DETAILS[gameType].label} color={gameTypeColors[gameType].accent} />}
     </>
+  );
+}
+
+function EventRows({ event }) {
+  const areaCaption = useAreaCaption(event);
+  return (
+    <Column gap="sm">
+      <TimeRow listing={event} calendarTitle={event.title} />
+      <AddressRow address={event.address} subtitle={areaCaption} />
+      <OrganiserRow event={event} />
+    </Column>
   );
 }
 
@@ -51,11 +63,7 @@ export default function EventDetailScreen({ route }) {
           {event.eventKind === 'competition' && <CompetitionSection event={event} />}
           <EventStatusBanner event={event} />
           <EventFacts event={event} />
-          <Column gap="sm">
-            <TimeRow listing={event} calendarTitle={event.title} />
-            <AddressRow address={event.address} subtitle={event.areaName} />
-            <OrganiserRow event={event} />
-          </Column>
+          <EventRows event={event} />
           <EntrantsCard event={event} />
           {Boolean(event.description) && (
             <Section title="About">

@@ -15,6 +15,7 @@ import Row from '../../components/ui/Row';
 import Tag from '../../components/ui/Tag';
 import Typography from '../../components/ui/Typography';
 import { GAME_TYPE_DETAILS } from '../../constants/gameTypes';
+import useAreaCaption from '../../hooks/places/useAreaCaption';
 import useStore from '../../hooks/stores/useStore';
 import { colors, gameTypeColors } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
@@ -41,10 +42,11 @@ function StoreSummary({ store }) {
 }
 
 function StoreFacts({ store }) {
+  const areaCaption = useAreaCaption(store);
   return (
     <Column gap="sm">
       <HoursRow store={store} />
-      <AddressRow address={store.address} subtitle={store.areaName} />
+      <AddressRow address={store.address} subtitle={areaCaption} />
       {Boolean(store.privatePhone) && (
         <ListRow icon="phone-lock" iconColor={colors.link} title={store.privatePhone} subtitle="Hidden from players" />
       )}
