@@ -6,6 +6,12 @@ export const VISIBILITY_OPTIONS = [
 
 export const PLACE_KIND_OPTIONS = [
   {
+    value: 'store',
+    label: 'A game store',
+    icon: 'storefront',
+    description: 'Anyone who sees the session sees the store',
+  },
+  {
     value: 'address',
     label: 'An address',
     icon: 'map-marker',
@@ -16,6 +22,16 @@ export const PLACE_KIND_OPTIONS = [
     label: 'Private – shown to attendees only',
     icon: 'home-lock',
     description: 'Others see a rough area, about 1 km off',
+  },
+];
+
+export const CHANGE_SCOPE_OPTIONS = [
+  { value: 'single', label: 'This one', icon: 'calendar', description: 'The other dates stay as they are' },
+  {
+    value: 'following',
+    label: 'This and following',
+    icon: 'calendar-multiple',
+    description: 'Later dates change to match',
   },
 ];
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema } from './common.js';
 import { MAX_SEATS } from './sessions.js';
 
-const MAX_DISPUTE_REASON_LENGTH = 500;
+export const MAX_DISPUTE_REASON_LENGTH = 500;
 
 const revisionSchema = z.int('Reload the results').min(0, 'Reload the results');
 

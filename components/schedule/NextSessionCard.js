@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import useNow from '../../hooks/useNow';
 import { useAuthStore } from '../../state/authStore';
 import { colors, spacing, withOpacity } from '../../styles/tokens';
+import { joinParts } from '../../utils/text';
 import { formatStart } from '../../utils/timeFormats';
-import { getSessionTag, getShortPlaceName } from '../sessions/sessionLabels';
+import { formatInterval, getSessionTag, getShortPlaceName } from '../sessions/sessionLabels';
 import AvatarStack from '../ui/AvatarStack';
 import Card from '../ui/Card';
 import GameCover from '../ui/GameCover';
@@ -34,7 +35,7 @@ export default function NextSessionCard({ session }) {
       <Row style={styles.details}>
         <AvatarStack users={session.attendeePreview} />
         <Typography variant="caption" color={colors.secondary} numberOfLines={1} style={styles.place}>
-          {getShortPlaceName(session)}
+          {joinParts(session.intervalWeeks && formatInterval(session.intervalWeeks), getShortPlaceName(session))}
         </Typography>
         <Tag {...getSessionTag(session, viewerId)} />
       </Row>

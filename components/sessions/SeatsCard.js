@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/tokens';
-import { getFirstName } from '../../utils/text';
+import { formatCount, getFirstName } from '../../utils/text';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import CapacityBar from '../ui/CapacityBar';
@@ -54,7 +54,10 @@ export default function SeatsCard({ session }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const users = session.attendees.filter(({ rsvp }) => rsvp === 'going').map(({ user }) => user);
   const shownUsers = isExpanded ? users : users.slice(0, COLLAPSED_SEAT_COUNT);
-  const freeSeatCount = Math.min(session.maxSeats - session.goingCount, COLLAPSED_SEAT_COUNT - users.length);
+  const isScheduled = session.status === 'scheduled';
+  const freeSeatCount = isScheduled
+    ? Math.min(session.maxSeats - session.goingCount, COLLAPSED_SEAT_COUNT - users.length)
+    : 0;
 
   return (
     <Card>
@@ -77,6 +80,11 @@ export default function SeatsCard({ session }) {
       </View>
       {shownUsers.length < users.length && (
         <Button variant="link" label={`Show all ${users.length}`} onPress={() => setIsExpanded(true)} />
+      )}
+      {isScheduled && session.waitlistCount > 0 && (
+        <Typography variant="caption" color={colors.secondary}>
+          {formatCount(session.waitlistCount, 'player')} on the waitlist
+        </Typography>
       )}
     </Card>
   );

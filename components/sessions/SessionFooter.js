@@ -1,65 +1,103 @@
 import { useNavigation } from '@react-navigation/native';
-import { useJoinSession, useLeaveSession } from '../../hooks/sessions/sessionMutations';
-import { requestConfirmation } from '../../state/dialogStore';
+import { StyleSheet } from 'react-native';
+import { useConfirmResults } from '../../hooks/results/resultMutations';
 import Footer from '../layout/Footer';
 import Button from '../ui/Button';
+import Row from '../ui/Row';
+import JoinButton from './JoinButton';
+import LeaveButton from './LeaveButton';
 
-function JoinButton({ session }) {
-  const joinSession = useJoinSession(session.id);
-  const isRequest = session.requiresApproval && session.viewerRsvp !== 'invited';
-
-  return (
-    <Button
-      variant="commit"
-      label={isRequest ? 'Ask to join' : 'Join'}
-      isBusy={joinSession.isPending}
-      onPress={() => joinSession.mutate()}
-    />
-  );
-}
-
-function LeaveButton({ session }) {
-  const leaveSession = useLeaveSession(session.id);
-  const isGoing = session.viewerRsvp === 'going';
-
-  async function leave() {
-    const dialog = {
-      title: 'Leave this session?',
-      message: 'Your seat goes back on offer.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Keep my seat',
-      isDestructive: true,
-    };
-    if (!isGoing || (await requestConfirmation(dialog))) {
-      leaveSession.mutate();
-    }
-  }
-
+/** A button that opens the screen `routeName` for `session`. */
+function ScreenButton({ session, routeName, ...buttonProps }) {
+  const navigation = useNavigation();
   return (
     <Button
       variant="secondary"
-      label={isGoing ? 'Leave' : 'Withdraw request'}
-      isBusy={leaveSession.isPending}
-      onPress={leave}
+      style={styles.button}
+      onPress={() => navigation.push(routeName, { sessionId: session.id })}
+      {...buttonProps}
     />
   );
 }
 
-function EditButton({ session }) {
-  const navigation = useNavigation();
-  return <Button label="Edit session" onPress={() => navigation.navigate('EditSession', { sessionId: session.id })} />;
+function ConfirmButton({ session }) {
+  const confirmResults = useConfirmResults(session.id);
+  return (
+    <Button
+      variant="commit"
+      label="Confirm results"
+      isBusy={confirmResults.isPending}
+      onPress={() => confirmResults.mutate(session.resultsRevision)}
+      style={styles.button}
+    />
+  );
 }
 
-/** The pinned button, which follows what the server says the viewer may do. */
+function ChatButton({ session, variant }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant={variant}
+      icon="forum"
+      label="Chat"
+      onPress={() => navigation.push('Conversation', { conversationId: session.conversationId })}
+      style={styles.button}
+    />
+  );
+}
+
+function FooterButtons({ session }) {
+  const navigation = useNavigation();
+  const hasEnded = session.status !== 'scheduled';
+
+  function closeIfHidden({ isVisible }) {
+    if (!isVisible) {
+      navigation.goBack();
+    }
+  }
+
+  if (session.canRecordResults) {
+    const label = session.isDisputed ? 'Correct results' : 'Record results';
+    return (
+      <>
+        <ChatButton session={session} variant="secondary" />
+        <ScreenButton session={session} routeName="RecordResults" variant="commit" label={label} />
+      </>
+    );
+  }
+  if (session.canConfirmResults) {
+    return (
+      <>
+        {session.canDisputeResults && <ScreenButton session={session} routeName="DisputeResults" label="Dispute" />}
+        <ConfirmButton session={session} />
+      </>
+    );
+  }
+  return (
+    <>
+      {session.canLeave && <LeaveButton session={session} onLeft={closeIfHidden} style={styles.button} />}
+      {session.canJoin && <JoinButton session={session} style={styles.button} />}
+      {session.canEdit && <ScreenButton session={session} routeName="EditSession" label="Edit session" />}
+      {session.isHost && hasEnded && <ScreenButton session={session} routeName="HostAgain" label="Host again" />}
+      {Boolean(session.conversationId) && <ChatButton session={session} variant="primary" />}
+    </>
+  );
+}
+
+/** The pinned buttons, which follow what the server says the viewer may do. */
 export default function SessionFooter({ session }) {
-  if (!session.canJoin && !session.canLeave && !session.canEdit) {
+  if (!session.canJoin && !session.canLeave && session.viewerRsvp !== 'going') {
     return null;
   }
   return (
     <Footer>
-      {session.canJoin && <JoinButton session={session} />}
-      {session.canLeave && <LeaveButton session={session} />}
-      {session.canEdit && <EditButton session={session} />}
+      <Row isWrapping>
+        <FooterButtons session={session} />
+      </Row>
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,9 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_DESCRIPTION_LENGTH, MAX_GAME_NAME_LENGTH } from '@tablemoot/schemas/common';
-import { createSessionSchema, isApprovalRecommended, MAX_SEATS, MIN_SEATS } from '@tablemoot/schemas/sessions';
+import { MAX_DESCRIPTION_LENGTH } from '@tablemoot/schemas/common';
+import {
+  changeScopeSchema,
+  createSessionSchema,
+  isApprovalRecommended,
+  MAX_SEATS,
+  MIN_SEATS,
+} from '@tablemoot/schemas/sessions';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { GAME_TYPE_OPTIONS } from '../../constants/gameTypes';
-import { EXPERIENCE_OPTIONS, PLACE_KIND_OPTIONS, VISIBILITY_OPTIONS } from '../../constants/sessionOptions';
+import { z } from 'zod';
+import {
+  CHANGE_SCOPE_OPTIONS,
+  EXPERIENCE_OPTIONS,
+  PLACE_KIND_OPTIONS,
+  VISIBILITY_OPTIONS,
+} from '../../constants/sessionOptions';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import ChipGroup from '../form/ChipGroup';
 import FormField from '../form/FormField';
@@ -13,8 +24,14 @@ import Stepper from '../form/Stepper';
 import SwitchRow from '../form/SwitchRow';
 import TextField from '../form/TextField';
 import TimeRangeFields from '../form/TimeRangeFields';
+import GameField from '../games/GameField';
 import FormScreen from '../layout/FormScreen';
 import AddressField from '../places/AddressField';
+import GroupLinkSection from './GroupLinkSection';
+import RecurrenceField from './RecurrenceField';
+import StoreSelect from './StoreSelect';
+
+const formSchema = createSessionSchema.safeExtend({ ...changeScopeSchema.shape, invitesGroup: z.boolean().optional() });
 
 /** Follows the server's default until the host sets it. */
 function ApprovalField({ form }) {
@@ -30,33 +47,36 @@ function ApprovalField({ form }) {
   );
 }
 
-export default function SessionForm({ title, submitLabel, defaultValues, mutation, onSaved }) {
-  const form = useForm({ resolver: zodResolver(createSessionSchema), defaultValues });
+export default function SessionForm({ isEditing = false, hasScopeChoice = false, defaultValues, mutation, onSaved }) {
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const submitForm = useFormSubmission({ form, mutation, onSaved });
   const placeKind = useWatch({ control: form.control, name: 'placeKind' });
 
   return (
-    <FormScreen title={title} submitLabel={submitLabel} onSubmit={submitForm} isSubmitting={mutation.isPending}>
+    <FormScreen
+      title={isEditing ? 'Edit session' : 'Host a session'}
+      submitLabel={isEditing ? 'Save changes' : 'Host session'}
+      onSubmit={submitForm}
+      isSubmitting={mutation.isPending}
+    >
+      {hasScopeChoice && (
+        <FormSection title="Change">
+          <FormField
+            form={form}
+            name="scope"
+            input={RadioGroup}
+            label="Dates to change"
+            isLabelHidden
+            options={CHANGE_SCOPE_OPTIONS}
+          />
+        </FormSection>
+      )}
       <FormSection title="What">
-        <FormField
-          form={form}
-          name="gameName"
-          input={TextField}
-          label="Game"
-          placeholder="What are you playing?"
-          maxLength={MAX_GAME_NAME_LENGTH}
-        />
-        <FormField
-          form={form}
-          name="gameType"
-          input={ChipGroup}
-          label="Game type"
-          isLabelHidden
-          options={GAME_TYPE_OPTIONS}
-        />
+        <GameField form={form} />
       </FormSection>
       <FormSection title="When">
         <TimeRangeFields form={form} />
+        {!isEditing && <RecurrenceField form={form} />}
       </FormSection>
       <FormSection title="Where">
         <FormField
@@ -67,7 +87,8 @@ export default function SessionForm({ title, submitLabel, defaultValues, mutatio
           isLabelHidden
           options={PLACE_KIND_OPTIONS}
         />
-        {placeKind && <AddressField form={form} />}
+        {placeKind === 'store' && <FormField form={form} name="storeId" input={StoreSelect} label="Store" />}
+        {['address', 'private'].includes(placeKind) && <AddressField form={form} />}
       </FormSection>
       <FormSection title="Who">
         <FormField
@@ -89,6 +110,7 @@ export default function SessionForm({ title, submitLabel, defaultValues, mutatio
         />
         <ApprovalField form={form} />
       </FormSection>
+      <GroupLinkSection form={form} canInvite={!isEditing} />
       <FormSection title="Details">
         <FormField
           form={form}

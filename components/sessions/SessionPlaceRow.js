@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { colors } from '../../styles/tokens';
 import AddressRow from '../listings/AddressRow';
 import ListRow from '../ui/ListRow';
 
 export default function SessionPlaceRow({ session }) {
+  const navigation = useNavigation();
+
   if (!session.address) {
     return (
       <ListRow
@@ -10,6 +13,18 @@ export default function SessionPlaceRow({ session }) {
         iconColor={colors.notice}
         title={`Private place in ${session.areaName}`}
         subtitle="The address shows once you’re going"
+      />
+    );
+  }
+  if (session.storeName) {
+    return (
+      <AddressRow
+        address={session.address}
+        icon="storefront"
+        title={session.storeName}
+        titleColor={colors.link}
+        subtitle={session.address}
+        onPress={() => navigation.push('StorePage', { storeId: session.storeId })}
       />
     );
   }

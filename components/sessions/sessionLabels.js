@@ -1,5 +1,6 @@
 import { colors } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
+import { RESULT_TAGS } from '../results/resultLabels';
 
 const TAGS_BY_RSVP = {
   going: { label: 'Going', color: colors.link },
@@ -7,23 +8,41 @@ const TAGS_BY_RSVP = {
   requested: { label: 'Requested', color: colors.secondary },
 };
 
-/** The one fact that a session's card highlights: its cancellation, the viewer's part in it, or its free seats. */
+function getStatusTag({ status, viewerResult }) {
+  const tagsByStatus = {
+    cancelled: { label: 'Cancelled', color: colors.danger },
+    awaitingResults: { label: viewerResult ? 'Not final' : 'Ended', color: colors.secondary },
+    final: RESULT_TAGS[viewerResult] ?? { label: 'Ended', color: colors.secondary },
+  };
+  return tagsByStatus[status];
+}
+
+function getSeatsTag({ maxSeats, goingCount }) {
+  const freeSeatCount = maxSeats - goingCount;
+  return freeSeatCount > 0
+    ? { label: `${formatCount(freeSeatCount, 'seat')} left`, color: colors.success }
+    : { label: 'Full', color: colors.danger };
+}
+
+/** The one fact that a session's card highlights: how it ended, the viewer's part in it, or its free seats. */
 export function getSessionTag(session, viewerId) {
-  if (session.status === 'cancelled') {
-    return { label: 'Cancelled', color: colors.danger };
+  if (session.status !== 'scheduled') {
+    return getStatusTag(session);
   }
   if (session.hostUserId === viewerId) {
     return { label: 'Hosting', color: colors.notice };
   }
-  const freeSeatCount = session.maxSeats - session.goingCount;
-  const seatsTag =
-    freeSeatCount > 0
-      ? { label: `${formatCount(freeSeatCount, 'seat')} left`, color: colors.success }
-      : { label: 'Full', color: colors.danger };
-  return TAGS_BY_RSVP[session.viewerRsvp] ?? seatsTag;
+  if (session.viewerRsvp === 'waitlisted') {
+    return { label: `Waitlist #${session.viewerWaitlistPosition}`, color: colors.secondary };
+  }
+  return TAGS_BY_RSVP[session.viewerRsvp] ?? getSeatsTag(session);
 }
 
-/** The venue or street, or the area when the address is hidden. */
+/** The store, venue or street, or the area when the address is hidden. */
 export function getShortPlaceName(session) {
-  return session.address?.split(',')[0] ?? session.areaName;
+  return session.storeName ?? session.address?.split(',')[0] ?? session.areaName;
+}
+
+export function formatInterval(intervalWeeks) {
+  return intervalWeeks === 1 ? 'Every week' : `Every ${intervalWeeks} weeks`;
 }

@@ -1,48 +1,39 @@
-import NextSessionCard from '../../components/schedule/NextSessionCard';
-import EventCard from '../../components/events/EventCard';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import TabScreen from '../../components/layout/TabScreen';
-import SessionCard from '../../components/sessions/SessionCard';
-import EmptyState from '../../components/ui/EmptyState';
-import QueryList, { insertHeadings } from '../../components/ui/QueryList';
+import CreateMenu from '../../components/schedule/CreateMenu';
+import InvitationList from '../../components/schedule/InvitationList';
+import PastList from '../../components/schedule/PastList';
+import UpcomingList from '../../components/schedule/UpcomingList';
+import SegmentedControl from '../../components/ui/SegmentedControl';
 import useSchedule from '../../hooks/schedule/useSchedule';
-import useNow from '../../hooks/useNow';
-import { countDaysUntilStart } from '../../utils/timeFormats';
+import { spacing } from '../../styles/tokens';
 
-function getHeading(listing, index, now) {
-  if (index === 0) {
-    return 'Next up';
-  }
-  return countDaysUntilStart(listing, now) < 7 ? 'This week' : 'Later';
+const LISTS_BY_VIEW = { upcoming: UpcomingList, invites: InvitationList, past: PastList };
+
+function formatInvitesLabel({ data, hasNextPage }) {
+  const inviteCount = data?.items.length ?? 0;
+  return inviteCount > 0 ? `Invites · ${inviteCount}${hasNextPage ? '+' : ''}` : 'Invites';
 }
 
-export default function ScheduleScreen({ navigation }) {
-  const scheduleQuery = useSchedule('upcoming');
-  const now = useNow();
+export default function ScheduleScreen() {
+  const [view, setView] = useState('upcoming');
+  const invitesQuery = useSchedule('invites');
+  const List = LISTS_BY_VIEW[view];
+  const options = [
+    { value: 'upcoming', label: 'Upcoming' },
+    { value: 'invites', label: formatInvitesLabel(invitesQuery) },
+    { value: 'past', label: 'Past' },
+  ];
 
   return (
-    <TabScreen title="Plans">
-      <QueryList
-        query={scheduleQuery}
-        getRows={({ items }) => insertHeadings(items, (listing, index) => getHeading(listing, index, now))}
-        renderRow={(session) =>
-          session.kind === 'event' ? (
-            <EventCard event={session} />
-          ) : session === scheduleQuery.data.items[0] ? (
-            <NextSessionCard session={session} />
-          ) : (
-            <SessionCard session={session} />
-          )
-        }
-        emptyState={
-          <EmptyState
-            icon="calendar-star"
-            title="Nothing planned yet"
-            message="Join a game near you, or put one on the map yourself."
-            action={{ label: 'Find a game', onPress: () => navigation.navigate('Map') }}
-            secondaryAction={{ label: 'Host a session', onPress: () => navigation.navigate('HostSession') }}
-          />
-        }
-      />
+    <TabScreen title="Plans" createButton={<CreateMenu />}>
+      <SegmentedControl options={options} value={view} onChange={setView} style={styles.views} />
+      <List />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+});

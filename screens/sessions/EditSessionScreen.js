@@ -1,5 +1,7 @@
 import QueryScreen from '../../components/layout/QueryScreen';
 import SessionForm from '../../components/sessions/SessionForm';
+import hasFollowingDates from '../../components/sessions/hasFollowingDates';
+import { getEditValues } from '../../components/sessions/sessionFormValues';
 import { useUpdateSession } from '../../hooks/sessions/sessionMutations';
 import useSession from '../../hooks/sessions/useSession';
 
@@ -12,9 +14,9 @@ export default function EditSessionScreen({ navigation, route }) {
     <QueryScreen query={sessionQuery} title="Edit session">
       {(session) => (
         <SessionForm
-          title="Edit session"
-          submitLabel="Save changes"
-          defaultValues={session}
+          isEditing
+          hasScopeChoice={hasFollowingDates(session)}
+          defaultValues={getEditValues(session)}
           mutation={updateSession}
           onSaved={() => navigation.goBack()}
         />

@@ -1,28 +1,9 @@
-import { getDefaultTimeRange } from '../../components/form/TimeRangeFields';
-import SessionForm from '../../components/sessions/SessionForm';
-import { useCreateSession } from '../../hooks/sessions/sessionMutations';
+import NewSessionForm from '../../components/sessions/NewSessionForm';
+import { getNewValues } from '../../components/sessions/sessionFormValues';
 import useNow from '../../hooks/useNow';
 
-const DEFAULT_VALUES = {
-  gameName: '',
-  gameType: 'board',
-  visibility: 'public',
-  maxSeats: 4,
-  experienceLevel: 'any',
-  description: '',
-};
-
-export default function HostSessionScreen({ navigation }) {
+/** The optional params `storeId`, `groupId`, `gameName` and `gameType` prefill the form. */
+export default function HostSessionScreen({ route }) {
   const now = useNow();
-  const createSession = useCreateSession();
-
-  return (
-    <SessionForm
-      title="Host a session"
-      submitLabel="Host session"
-      defaultValues={{ ...DEFAULT_VALUES, ...getDefaultTimeRange(now) }}
-      mutation={createSession}
-      onSaved={(session) => navigation.replace('SessionDetail', { sessionId: session.id })}
-    />
-  );
+  return <NewSessionForm defaultValues={getNewValues(route.params ?? {}, now)} />;
 }

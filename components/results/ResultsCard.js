@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import useNow from '../../hooks/useNow';
+import { colors } from '../../styles/tokens';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Tag from '../ui/Tag';
+import Typography from '../ui/Typography';
+import UserRow from '../ui/UserRow';
+import DisputeList from './DisputeList';
+import { formatResultsDeadline, RESULT_TAGS } from './resultLabels';
+
+const COLLAPSED_ROW_COUNT = 8;
+const RESULT_ORDER = ['win', 'draw', 'loss', 'unranked', null];
+
+function compareByResult(first, second) {
+  return RESULT_ORDER.indexOf(first.result) - RESULT_ORDER.indexOf(second.result);
+}
+
+function getStatusTag({ isDisputed, status }) {
+  if (isDisputed) {
+    return { label: 'Disputed', color: colors.danger };
+  }
+  return status === 'final' ? { label: 'Final', color: colors.success } : { label: 'Not final yet' };
+}
+
+function getStatusText({ resultsDeadlineAt, attendees }, now) {
+  if (!resultsDeadlineAt) {
+    return 'These results count in everyone’s stats.';
+  }
+  const outstandingCount = attendees.filter(({ isOutstanding }) => isOutstanding).length;
+  const confirmers = outstandingCount === 1 ? '1 more player confirms' : `${outstandingCount} more players confirm`;
+  return `${formatResultsDeadline(resultsDeadlineAt, now)}, or when ${confirmers}.`;
+}
+
+function getConfirmationText({ isOutstanding, confirmed }) {
+  if (isOutstanding) {
+    return 'Yet to confirm';
+  }
+  return confirmed ? 'Confirmed' : null;
+}
+
+/** Saved results, winners first, with the deadline and who is yet to confirm. */
+export default function ResultsCard({ session }) {
+  const now = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const attendees = [...session.attendees].sort(compareByResult);
+  const shownAttendees = isExpanded ? attendees : attendees.slice(0, COLLAPSED_ROW_COUNT);
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row style={styles.header}>
+          <Typography role="heading" variant="subheading">
+            Results
+          </Typography>
+          <Tag {...getStatusTag(session)} />
+        </Row>
+        <Typography variant="caption" color={colors.secondary}>
+          {getStatusText(session, now)}
+        </Typography>
+      </Column>
+      <DisputeList disputes={session.disputes} />
+      {shownAttendees.map((attendee) => (
+        <UserRow
+          key={attendee.user.id}
+          user={attendee.user}
+          subtitle={getConfirmationText(attendee)}
+          trailing={<Tag {...RESULT_TAGS[attendee.result ?? 'noShow']} />}
+        />
+      ))}
+      {shownAttendees.length < attendees.length && (
+        <Button variant="link" label={`Show all ${attendees.length}`} onPress={() => setIsExpanded(true)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import usePendingResults from '../../hooks/results/usePendingResults';
+import useSchedule from '../../hooks/schedule/useSchedule';
+import useNow from '../../hooks/useNow';
+import { spacing } from '../../styles/tokens';
+import { countDaysUntilStart } from '../../utils/timeFormats';
+import CurrentMatchCards from '../competitions/CurrentMatchCards';
+import PendingResultCard from '../results/PendingResultCard';
+import Button from '../ui/Button';
+import Column from '../ui/Column';
+import EmptyState from '../ui/EmptyState';
+import QueryList, { insertHeadings } from '../ui/QueryList';
+import NextSessionCard from './NextSessionCard';
+import ScheduleCard from './ScheduleCard';
+
+const COLLAPSED_PENDING_COUNT = 3;
+
+function getHeading(listing, index, now) {
+  if (index === 0) {
+    return 'Next up';
+  }
+  return countDaysUntilStart(listing, now) < 7 ? 'This week' : 'Later';
+}
+
+function PendingActions({ sessions }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownSessions = isExpanded ? sessions : sessions.slice(0, COLLAPSED_PENDING_COUNT);
+  return (
+    <Column gap="sm" style={sessions.length > 0 && styles.pendingActions}>
+      <CurrentMatchCards />
+      {shownSessions.map((session) => (
+        <PendingResultCard key={session.id} session={session} />
+      ))}
+      {shownSessions.length < sessions.length && (
+        <Button variant="link" label={`Show all ${sessions.length}`} onPress={() => setIsExpanded(true)} />
+      )}
+    </Column>
+  );
+}
+
+export default function UpcomingList() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const scheduleQuery = useSchedule('upcoming');
+  const pendingQuery = usePendingResults();
+  const refetch = () => Promise.all([scheduleQuery.refetch(), pendingQuery.refetch()]);
+
+  function renderListing(listing) {
+    const isNextSession = listing.kind === 'session' && listing === scheduleQuery.data.items[0];
+    return isNextSession ? <NextSessionCard session={listing} /> : <ScheduleCard listing={listing} />;
+  }
+
+  return (
+    <QueryList
+      query={{ ...scheduleQuery, refetch }}
+      header={<PendingActions sessions={pendingQuery.data?.items ?? []} />}
+      getRows={({ items }) => insertHeadings(items, (listing, index) => getHeading(listing, index, now))}
+      renderRow={renderListing}
+      emptyState={
+        <EmptyState
+          icon="calendar-star"
+          title="Nothing planned yet"
+          message="Join a game near you, or put one on the map yourself."
+          action={{ label: 'Find a game', onPress: () => navigation.navigate('Map') }}
+          secondaryAction={{ label: 'Host a session', onPress: () => navigation.navigate('HostSession') }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pendingActions: { paddingBottom: spacing.sm },
+});
