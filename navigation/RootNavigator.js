@@ -2,10 +2,11 @@ import { useEffect, useState } from 'react';
 import QueryBoundary from '../components/ui/QueryBoundary';
 import Wordmark from '../components/auth/Wordmark';
 import useOwnProfile from '../hooks/profile/useOwnProfile';
+import SuspendedScreen from '../screens/settings/SuspendedScreen';
 import { useAuthStore } from '../state/authStore';
 import { holdIncomingLinks, navigationRef } from './linking';
 import MainNavigator from './MainNavigator';
-import { PROFILE_SETUP_ROUTES, SIGN_IN_ROUTES, STORE_SETUP_ROUTES, SUSPENDED_ROUTES } from './routes/auth';
+import { PROFILE_SETUP_ROUTES, SIGN_IN_ROUTES, STORE_SETUP_ROUTES } from './routes/auth';
 import StackNavigator from './StackNavigator';
 
 /** Opens the Store Page as soon as the main navigator is ready. Returns a cleanup function while it waits. */
@@ -32,7 +33,7 @@ function SignedInNavigator() {
   const profileQuery = useOwnProfile();
   // The refusal takes precedence over a profile that was cached before the suspension.
   if (profileQuery.error?.code === 'account_suspended') {
-    return <StackNavigator routes={SUSPENDED_ROUTES} />;
+    return <SuspendedScreen />;
   }
   return (
     <QueryBoundary query={profileQuery} skeleton={<Wordmark isCentred />}>

@@ -14,7 +14,7 @@ export const WEEKDAY_NAMES = {
 
 const OVERNIGHT_END = '06:00';
 
-export function getShortDayName(day) {
+function getShortDayName(day) {
   return WEEKDAY_NAMES[day].slice(0, 3);
 }
 
@@ -38,7 +38,7 @@ function formatOpening({ nextOpening: { day, time }, today, hours }) {
   if (day === today && opensOnOtherDays) {
     return time;
   }
-  return `${day === getNextDay(today) ? 'tomorrow' : WEEKDAY_NAMES[day]} ${time}`;
+  return `${getShortDayName(day)} ${time}`;
 }
 
 /** A StoreCard's state as `{label, detail}`, such as "Open" and "until 23:00". */

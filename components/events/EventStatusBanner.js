@@ -18,7 +18,7 @@ function getBannerProps({ status, startAt, viewerRegistration, waitlistPosition,
   if (viewerRegistration === 'waitlisted' && isRegistrationOpen) {
     return {
       icon: 'timer-sand',
-      message: `You’re #${waitlistPosition} on the waitlist. We’ll tell you if you get in.`,
+      message: `You’re #${waitlistPosition} on the waitlist`,
     };
   }
   if ([null, 'waitlisted'].includes(viewerRegistration) && !isRegistrationOpen) {

@@ -29,15 +29,21 @@ function DayToggle({ day, isSelected, onPress }) {
   );
 }
 
+function describeOvernightPeriod([open, close]) {
+  if (open === close) {
+    return 'Open 24 hours';
+  }
+  return close === '00:00' ? 'Closes at midnight' : 'Closes after midnight';
+}
+
 function PeriodRow({ period, onChange, onRemove }) {
   const { DateTimeInput } = useDevice();
   const [open, close] = period;
-  const overnightHint = open === close ? 'Open 24 hours' : 'Closes after midnight';
 
   return (
-    <Field hint={isOvernight(period) && (close === '00:00' && open !== close ? 'Closes at midnight' : overnightHint)}>
+    <Field hint={isOvernight(period) && describeOvernightPeriod(period)}>
       <Row gap="xs">
-        <Row isWrapping style={styles.times}>
+        <Row isWrapping gap="xs" style={styles.times}>
           <DateTimeInput mode="time" label="Opening time" value={open} onChange={(time) => onChange([time, close])} />
           <Typography color={colors.muted}>to</Typography>
           <DateTimeInput mode="time" label="Closing time" value={close} onChange={(time) => onChange([open, time])} />
@@ -82,7 +88,7 @@ export default function DayGroupEditor({ label, group: { days, periods }, onTogg
             style={styles.link}
           />
         )}
-        {onRemove && <Button variant="link" label="Remove" onPress={onRemove} style={styles.link} />}
+        {onRemove && <Button variant="link" label="Remove hours" onPress={onRemove} style={styles.link} />}
       </Row>
     </Column>
   );

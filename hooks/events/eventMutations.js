@@ -10,7 +10,7 @@ function useEventMutation(mutationFn, onSuccess) {
 }
 
 function announceRegistration({ viewerRegistration }) {
-  showToast(viewerRegistration === 'waitlisted' ? 'Added to the waitlist' : 'You’re in. See you there!');
+  showToast(viewerRegistration === 'waitlisted' ? 'We’ll tell you if you get in' : 'You’re in. See you there!');
 }
 
 /** The `clientId` lasts as long as the form, which makes a retry idempotent. */

@@ -10,7 +10,3 @@ export const PROFILE_SETUP_ROUTES = {
 export const STORE_SETUP_ROUTES = {
   StoreSetup: { getComponent: () => require('../../screens/stores/StoreSetupScreen').default },
 };
-
-export const SUSPENDED_ROUTES = {
-  Suspended: { getComponent: () => require('../../screens/settings/SuspendedScreen').default },
-};

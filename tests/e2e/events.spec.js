@@ -1,6 +1,6 @@
-import { createEventWithEntrants, createStoreWithOwner } from '../../backend/tests/support/community.js';
+import { buildGroup, createEventWithEntrants, createStoreWithOwner } from '../../backend/tests/support/community.js';
 import { createPlayer } from '../../backend/tests/support/players.js';
-import { getVisibleText, pressButton } from './support/actions.js';
+import { getVisibleText, pickPlace, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('acceptance 7: the second player to register for a cap of 1 gets "Event full"', async ({ backend, openApp }) => {
@@ -80,4 +80,19 @@ test('Create Event tells a player without a store or group who can post', async 
   const page = await openApp({ player: await createPlayer(backend), path: '/events/new' });
 
   await expect(getVisibleText(page, 'Events come from stores and groups')).toBeVisible();
+});
+
+test('a store owner posts as a group that they organise', async ({ backend, openApp }) => {
+  const { owner } = await createStoreWithOwner(backend);
+  await owner.post('/groups', buildGroup({ name: 'Meeple Club' }));
+  const page = await openApp({ player: owner, path: '/events/new' });
+
+  await page.getByRole('radio', { name: 'Meeple Club' }).click();
+  await page.getByLabel('Title').fill('Open evening');
+  await pressButton(page, /^Address/);
+  await pickPlace(page, 'Town Hall, London');
+  await pressButton(page, 'Confirm place');
+  await pressButton(page, 'Publish event');
+
+  await expect(page.getByRole('button', { name: 'Meeple Club Organiser' })).toBeVisible();
 });

@@ -48,3 +48,26 @@ test('a player follows a store', async ({ backend, openApp }) => {
   await expect(page.getByRole('button', { name: 'Following' })).toBeVisible();
   await expect(getVisibleText(page, '1 follower')).toBeVisible();
 });
+
+test('Message opens a chat with the owner', async ({ backend, openApp }) => {
+  const { owner, path } = await createStoreWithOwner(backend);
+  await owner.patch('/me', { displayName: 'Olu Owner' });
+  const page = await openApp({ player: await createPlayer(backend), path });
+
+  await pressButton(page, 'Message');
+
+  await expect(getVisibleText(page, 'Olu Owner').first()).toBeVisible();
+});
+
+test('"Host a session here" preselects the store', async ({ backend, openApp }) => {
+  const { path } = await createStoreWithOwner(backend);
+  const player = await createPlayer(backend);
+  const page = await openApp({ player, path });
+
+  await pressButton(page, /^Host a session here/);
+  await page.getByRole('textbox', { name: 'Game', exact: true }).fill('Azul');
+  await pressButton(page, 'Host session');
+  await getVisibleText(page, 'At the table').waitFor();
+
+  expect((await player.get(path)).body.sessions).toMatchObject([{ gameName: 'Azul' }]);
+});

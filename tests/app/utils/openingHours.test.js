@@ -17,8 +17,7 @@ test.each([
 
 test.each([
   [{ day: 'sun', time: '14:00' }, 'Closed until 14:00'],
-  [{ day: 'mon', time: '10:00' }, 'Closed until tomorrow 10:00'],
-  [{ day: 'wed', time: '10:00' }, 'Closed until Wednesday 10:00'],
+  [{ day: 'mon', time: '10:00' }, 'Closed until Mon 10:00'],
   [null, 'Closed for now'],
 ])('a closed store with nextOpening %j reads "%s"', (nextOpening, expected) => {
   expect(getStatusText({ isOpenNow: false, nextOpening })).toBe(expected);
@@ -27,5 +26,5 @@ test.each([
 test('names the weekday when the next opening can be a week away', () => {
   const hours = buildHours([{ days: ['sun'], periods: [['10:00', '18:00']] }]);
 
-  expect(getStatusText({ hours, nextOpening: { day: 'sun', time: '10:00' } })).toBe('Closed until Sunday 10:00');
+  expect(getStatusText({ hours, nextOpening: { day: 'sun', time: '10:00' } })).toBe('Closed until Sun 10:00');
 });

@@ -17,7 +17,7 @@ test('Event Detail, its entrants and Create Event', async ({ demo, openApp }) =>
   await pressButton(page, 'Back');
   await captureEvent(/Catan qualifier/, 'events-detail-full');
   await pressButton(page, 'Join waitlist');
-  await page.getByText(/on the waitlist\. /).waitFor();
+  await page.getByText(/#\d on the waitlist/).waitFor();
   await captureScreen(page, 'events-detail-waitlisted');
 
   const path = `/events/${demo.events.catanQualifier.id}`;

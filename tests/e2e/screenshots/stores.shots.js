@@ -1,5 +1,4 @@
-import { createPlayer } from '../../../backend/tests/support/players.js';
-import { getVisibleText, pressButton } from '../support/actions.js';
+import { completeProfileSetup, getVisibleText, pressButton, signIn } from '../support/actions.js';
 import { addDifferentHours, fillStoreForm } from '../support/stores.js';
 import { captureScreen, test } from './fixtures.js';
 
@@ -22,9 +21,17 @@ test('Store Page', async ({ demo, openApp }) => {
 });
 
 test('Store Setup', async ({ backend, openApp }) => {
-  const page = await openApp({ player: await createPlayer(backend, { accountType: 'store' }) });
+  const page = await openApp();
+  await signIn(page, { backend, email: 'owner@example.com' });
+  await page.getByRole('radio', { name: 'Game store' }).click();
+  await captureScreen(page, 'stores-account-type');
+
+  await completeProfileSetup(page, { displayName: 'Nia Adams', handle: 'nia' });
   await page.getByLabel('Store name').waitFor();
   await captureScreen(page, 'stores-setup');
+
+  await pressButton(page, 'Create store page');
+  await captureScreen(page, 'stores-setup-errors');
 
   await fillStoreForm(page, { name: 'The Extremely Well-Stocked Board Game and Miniature Emporium' });
   await page.getByRole('checkbox', { name: 'Monday' }).click();
