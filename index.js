@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { device } from './device';
+import { registerBackgroundTask } from './device/backgroundTask';
+import { syncInBackground } from './services/notifications/syncInBackground';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -11,4 +13,5 @@ function PhoneApp() {
   return <App device={device} apiUrl={apiUrl} />;
 }
 
+registerBackgroundTask(() => syncInBackground({ device, apiUrl }));
 registerRootComponent(PhoneApp);

@@ -5,12 +5,16 @@ import { RefusalError } from './errors';
 const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
 
+/** Marks every query stale, so the mounted ones refetch. A query opts out with `meta: {isIndependent: true}`. */
+export function refreshScreens() {
+  return queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+}
+
 const mutationCache = new MutationCache({
-  // Any change can affect any list, so every query becomes stale and the mounted ones refetch.
-  // A query opts out with `meta: {isIndependent: true}`, a mutation with `meta: {skipsInvalidation: true}`.
+  // Any change can affect any list. A mutation opts out with `meta: {skipsInvalidation: true}`.
   onSuccess(result, variables, mutationContext, mutation) {
     if (!mutation.meta?.skipsInvalidation) {
-      queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+      refreshScreens();
     }
   },
 
@@ -21,7 +25,7 @@ const mutationCache = new MutationCache({
     }
     // A conflict or a missing entity means that the screen shows outdated data.
     if (error.status === 404 || error.status === 409) {
-      queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+      refreshScreens();
     }
   },
 });

@@ -4,13 +4,14 @@ import { startCache } from './cache/startCache';
 import { startChat } from './chat/startChat';
 import { watchConnectivity } from './connectivity';
 import { restoreCredentials } from './credentials';
+import { clearOnSignOut } from './notifications/clearOnSignOut';
 
 /** Starts the app's long-lived services and calls `onRestored` once stored data is loaded. Returns a function that stops them. */
 export function startServices({ device, apiUrl, onRestored }) {
   setApiUrl(apiUrl);
   watchConnectivity(apiUrl);
   const cache = startCache();
-  const stopFunctions = [cache.stop, startClock(), startChat({ device, apiUrl })];
+  const stopFunctions = [cache.stop, startClock(), startChat({ device, apiUrl }), clearOnSignOut(device.notifications)];
   restoreCredentials(device.secureStorage).then(cache.waitUntilRestored).then(onRestored);
   return () => stopFunctions.forEach((stop) => stop());
 }

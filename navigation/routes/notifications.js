@@ -1,1 +1,6 @@
-export const NOTIFICATION_ROUTES = {};
+export const NOTIFICATION_ROUTES = {
+  Notifications: {
+    path: 'notifications',
+    getComponent: () => require('../../screens/notifications/NotificationsScreen').default,
+  },
+};

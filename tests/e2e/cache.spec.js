@@ -1,0 +1,48 @@
+import sql from 'sql-template-tag';
+import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
+import { getVisibleText, openTab, pressButton } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { restartOffline } from './support/offline.js';
+
+/** Opens Plans and then the session's detail, so that both are cached. */
+async function openSessionFromPlans(page) {
+  await openTab(page, 'Plans');
+  await pressButton(page, /Azul/);
+  await getVisibleText(page, 'At the table').waitFor();
+}
+
+test('Plans and an opened session show after a cold start with no network', async ({ backend, openApp }) => {
+  const { host } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: host });
+  await openSessionFromPlans(page);
+
+  await restartOffline(page);
+
+  await openSessionFromPlans(page);
+  await expect(page.getByText(/You.re offline/).filter({ visible: true })).not.toHaveCount(0);
+});
+
+test('cached content shows before the server answers', async ({ backend, openApp }) => {
+  const { host, path } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: host, path });
+  await getVisibleText(page, 'At the table').waitFor();
+
+  // The handler never responds.
+  await page.route(`${backend.url}/**`, () => {});
+  await page.reload();
+
+  await expect(getVisibleText(page, '1 / 4 seats')).toBeVisible();
+});
+
+test('a session that is no longer available leaves the cache', async ({ backend, openApp }) => {
+  const { session, path, guests } = await createSessionWithGuests(backend, { guestCount: 1 });
+  const page = await openApp({ player: guests[0], path });
+  await getVisibleText(page, 'At the table').waitFor();
+  await backend.database.execute(sql`UPDATE sessions SET is_hidden = true WHERE id = ${session.id}`);
+  await page.reload();
+  await getVisibleText(page, 'Not available').waitFor();
+
+  await restartOffline(page, path);
+
+  await expect(getVisibleText(page, 'No connection')).toBeVisible();
+});
