@@ -14,8 +14,8 @@ const subscriptions = new Set();
 let currentSocket = null;
 
 /**
- * Calls `listener(payload)` for the server event `name`, or for 'connect'. The subscription outlives reconnects and
- * account changes. Returns a function that unsubscribes.
+ * Calls `listener(payload)` for the server event `name`, for 'connect', or for 'connect_error' with the handshake's
+ * refusal. The subscription outlives reconnects and account changes. Returns a function that unsubscribes.
  */
 export function subscribeToSocketEvent(name, listener) {
   const subscription = { name, listener };
@@ -90,6 +90,7 @@ export function openSocket(apiUrl) {
   });
   socket.on('connect_error', (error) => {
     if (!socket.active) {
+      dispatchEvent('connect_error', error.data);
       scheduleReconnect({ needsFreshToken: TOKEN_REFUSAL_CODES.includes(error.data?.error) });
     }
   });

@@ -1,3 +1,4 @@
+import { MAX_CONVERSATION_MEMBER_COUNT } from '@tablemoot/schemas/chat';
 import { getMembers } from '../../services/api/chat';
 import { getMembersKey } from '../../services/chat/queryKeys';
 import usePagedQuery from '../usePagedQuery';
@@ -6,7 +7,7 @@ import usePagedQuery from '../usePagedQuery';
 export default function useMembers(conversationId) {
   return usePagedQuery({
     queryKey: getMembersKey(conversationId),
-    fetchPage: (cursor) => getMembers(conversationId, cursor),
+    fetchPage: (cursor) => getMembers(conversationId, { cursor, limit: MAX_CONVERSATION_MEMBER_COUNT }),
     meta: { isPersisted: true },
   });
 }

@@ -6,7 +6,7 @@ const getPath = (conversationId) => `/conversations/${conversationId}`;
 export const getConversations = (cursor) => api.get('/conversations', { cursor });
 export const getConversation = (conversationId) => api.get(getPath(conversationId));
 export const createConversation = (fields) => api.post('/conversations', fields);
-export const getMembers = (conversationId, cursor) => api.get(`${getPath(conversationId)}/members`, { cursor });
+export const getMembers = (conversationId, params) => api.get(`${getPath(conversationId)}/members`, params);
 export const addMembers = (conversationId, fields) => api.post(`${getPath(conversationId)}/members`, fields);
 export const leaveConversation = (conversationId) => api.post(`${getPath(conversationId)}/leave`);
 export const muteConversation = (conversationId) => api.put(`${getPath(conversationId)}/mute`);

@@ -37,6 +37,12 @@ export function watchChatEvents(accountId) {
       // Events are delivered at most once, so anything may have been missed.
       CHAT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
     },
+    connect_error(refusal) {
+      // The profile query's refusal shows the suspension screen.
+      if (refusal?.error === 'account_suspended') {
+        queryClient.invalidateQueries({ queryKey: ['me'] });
+      }
+    },
     'message:new': handleMessage,
     'message:updated': handleMessage,
     'message:read'(position) {
