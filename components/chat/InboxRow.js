@@ -34,9 +34,9 @@ function InboxRow({ conversation }) {
   const navigation = useNavigation();
   const now = useNow();
   const { prefix, text } = usePreview(conversation);
-  const { id, title, unreadCount, isMuted, sortAt } = conversation;
+  const { id, title, unreadCount, isMuted, lastMessage } = conversation;
   const isUnread = unreadCount > 0;
-  const time = formatInboxTime(sortAt, now);
+  const time = lastMessage && formatInboxTime(lastMessage.createdAt, now);
 
   return (
     <Card

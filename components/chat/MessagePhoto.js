@@ -12,7 +12,13 @@ export default function MessagePhoto({ message }) {
   return (
     <View style={styles.frame}>
       <Icon name="image-outline" size={36} color={colors.track} />
-      <Image source={source} recyclingKey={message.id} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={source}
+        recyclingKey={message.id}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -23,7 +23,12 @@ export default function PhotoButton({ conversationId }) {
       <IconButton icon="image-outline" label="Add a photo" variant="filled" onPress={() => pickPhoto.mutate()} />
       {Boolean(uri) && (
         <Sheet title="Send this photo?" onClose={() => pickPhoto.reset()}>
-          <Image source={{ uri }} alt="The photo you picked" contentFit="contain" style={styles.preview} />
+          <Image
+            source={{ uri }}
+            accessibilityLabel="The photo you picked"
+            contentFit="contain"
+            style={styles.preview}
+          />
           <Button label="Send photo" icon="send" isBusy={sendPhoto.isPending} onPress={() => sendPhoto.mutate()} />
         </Sheet>
       )}

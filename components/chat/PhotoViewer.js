@@ -46,7 +46,7 @@ function ZoomablePhoto({ source }) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.fill}>
         <Animated.View style={[styles.fill, zoomStyle]}>
-          <Image source={source} alt="Full-screen photo" contentFit="contain" style={styles.fill} />
+          <Image source={source} accessibilityLabel="Full-screen photo" contentFit="contain" style={styles.fill} />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -3,6 +3,7 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { markMessagesRead } from '../../services/api/chat';
 import { subscribeToSocketEvent } from '../../services/socket';
+import { NOTIFICATIONS_KEY } from '../notifications/notificationQueries';
 
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 const getIsAppFocused = () => focusManager.isFocused();
@@ -21,7 +22,7 @@ export default function useMarkRead({ id: conversationId, readSequence }, sequen
     // Reading also clears the conversation's notification. A failure is repeated on the next connect.
     const markRead = () =>
       markMessagesRead({ conversationId, sequence }).then(
-        () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
+        () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
         () => {},
       );
     markRead();
