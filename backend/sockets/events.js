@@ -5,8 +5,10 @@ import {
   readMessagesSchema,
   sendMessageSchema,
 } from '@tablemoot/schemas/chat';
+import { watchCompetitionSchema } from '@tablemoot/schemas/competitions';
 import { z } from 'zod';
 import { deleteMessage, editMessage, getHistory, markMessagesRead, sendMessage } from '../services/chat/messages.js';
+import { watchCompetition } from '../services/competitions/liveUpdates.js';
 import { registerPushDevice } from '../services/notifications/registerPushDevice.js';
 
 /**
@@ -19,5 +21,6 @@ export const SOCKET_EVENTS = {
   'message:delete': { schema: deleteMessageSchema, handle: deleteMessage },
   'message:read': { schema: readMessagesSchema, handle: markMessagesRead },
   'history:get': { schema: historySchema, handle: getHistory },
+  'competition:watch': { schema: watchCompetitionSchema, handle: watchCompetition },
   'push:register': { schema: z.object({}).nullish(), handle: registerPushDevice },
 };

@@ -1,0 +1,23 @@
+import { MAX_PLAYER_COUNT } from '@tablemoot/schemas/competitions';
+import { ConflictError, requireAvailable } from '../../errors.js';
+import { ENTRY_STATES, findRegistrationState, updateRegistrationState } from '../../models/registrations.js';
+import { listPlayerIds } from './competitionState.js';
+import { changeCompetition, findChangeRefusal, throwIfRefused } from './guards.js';
+
+/** `state` is 'checkedIn', 'dropped', or 'registered' to undo a check-in. */
+export function setPlayerState(context, { eventId, organiserId, userId, state }) {
+  return changeCompetition(context, { eventId, organiserId }, async (transaction, competition) => {
+    const { usersById, matches } = competition;
+    throwIfRefused(findChangeRefusal(competition));
+    requireAvailable(ENTRY_STATES.includes(await findRegistrationState(transaction, { eventId, userId })));
+    if (state === 'registered' && listPlayerIds(matches).includes(userId)) {
+      throw new ConflictError('player_already_paired', 'This player has been paired, so drop them instead');
+    }
+    if (state === 'checkedIn' && !usersById.has(userId) && usersById.size >= MAX_PLAYER_COUNT) {
+      throw new ConflictError('player_limit', `A competition has at most ${MAX_PLAYER_COUNT} players`);
+    }
+
+    await updateRegistrationState(transaction, { eventId, userId, state });
+    return { userId, state };
+  });
+}

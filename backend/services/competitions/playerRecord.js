@@ -1,0 +1,29 @@
+import { idSchema, instantSchema } from '@tablemoot/schemas/common';
+import { subHours } from 'date-fns';
+import { z } from 'zod';
+import { listCurrentMatches } from '../../models/matches.js';
+import { listCompetitionTotalsByGame, listPlacings } from '../../models/placings.js';
+import { buildPage, decodeCursor } from '../../utils/pagination.js';
+
+const MAX_CURRENT_MATCH_COUNT = 10;
+
+// A competition that nobody finishes leaves its players' Plans this long after its end time.
+const OVERRUN_HOURS = 24;
+
+const placingCursorSchema = z.tuple([instantSchema, idSchema]);
+
+export async function getCurrentMatches({ database, clock }, { userId }) {
+  const endsAfter = subHours(clock.getNow(), OVERRUN_HOURS);
+  const items = await listCurrentMatches(database, { userId, endsAfter, limit: MAX_CURRENT_MATCH_COUNT });
+  return { items, nextCursor: null };
+}
+
+/** @param filter `{userId, from?, to?, gameName?}` */
+export async function getCompetitionStats({ database }, { cursor, limit, ...filter }) {
+  const before = decodeCursor(cursor, placingCursorSchema);
+  const [placings, games] = await Promise.all([
+    listPlacings(database, { filter, before, limit: limit + 1 }),
+    listCompetitionTotalsByGame(database, filter),
+  ]);
+  return { ...buildPage(placings, { limit, getCursorValues: (item) => [item.startAt, item.eventId] }), games };
+}
