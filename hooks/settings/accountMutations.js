@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useDevice } from '../../context/DeviceContext';
 import { deleteAccount, exportAccount } from '../../services/api/account';
+import { eraseUnsentData } from '../../services/chat/startChat';
 import { clearCredentials } from '../../services/credentials';
 import { showToast } from '../../state/toastStore';
 
@@ -19,6 +20,7 @@ export function useDeleteAccount() {
   return useMutation({
     mutationFn: deleteAccount,
     async onSuccess() {
+      await eraseUnsentData();
       await clearCredentials();
       fileSharing.deleteSharedFile(EXPORT_FILE_NAME);
       showToast('Your account is deleted');

@@ -10,7 +10,6 @@ import IconTile from '../../components/ui/IconTile';
 import Typography from '../../components/ui/Typography';
 import { colors, spacing } from '../../styles/tokens';
 
-/** Replaces the whole app, so it uses no navigator. */
 export default function SuspendedScreen() {
   const insets = useSafeAreaInsets();
   return (

@@ -33,3 +33,13 @@ test('refuses an unknown rate limit name', () => {
 test('drops the trailing slash of PUBLIC_URL', () => {
   assert.equal(readConfig(ENVIRONMENT).publicUrl, 'https://example.com');
 });
+
+test('takes the support address from MAIL_FROM by default', () => {
+  const config = readConfig({ ...ENVIRONMENT, MAIL_FROM: 'Tablemoot <codes@example.com>' });
+
+  assert.equal(config.supportEmail, 'codes@example.com');
+});
+
+test('prefers SUPPORT_EMAIL as the support address', () => {
+  assert.equal(readConfig({ ...ENVIRONMENT, SUPPORT_EMAIL: 'help@example.com' }).supportEmail, 'help@example.com');
+});

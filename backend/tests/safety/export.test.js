@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { requireSuccess } from '../support/httpClient.js';
+import { createAccount } from '../support/players.js';
+import { createSafetyScene } from '../support/safetyScene.js';
+import { useTestBackend } from '../support/useTestBackend.js';
+
+const backend = await useTestBackend();
+
+const exportData = (player) => requireSuccess(player.get('/me/export'));
+
+test('exports everything that the user created', async () => {
+  const { owner } = await createSafetyScene(backend);
+
+  const data = await exportData(owner);
+
+  const expectedCounts = { collection: 1, sessions: 2, messages: 2, images: 2, memberships: 1, stores: 1, events: 1 };
+  const counts = Object.fromEntries(Object.keys(expectedCounts).map((name) => [name, data[name].length]));
+  assert.deepEqual(counts, expectedCounts);
+});
+
+test("exports the user's own private values", async () => {
+  const { owner, markers } = await createSafetyScene(backend);
+
+  const { account, stores, sessions } = await exportData(owner);
+
+  assert.deepEqual([account.email, stores[0].privatePhone], markers.contact);
+  assert.equal(sessions[0].place.address, markers.privatePlace[0]);
+});
+
+test("exports none of other people's messages", async () => {
+  const { member, message } = await createSafetyScene(backend);
+
+  assert.ok(!JSON.stringify(await exportData(member)).includes(message.text));
+});
+
+test('exports an account that has no profile', async () => {
+  const account = await createAccount(backend);
+
+  const data = await exportData(account);
+
+  assert.deepEqual([data.account.email, data.profile], [account.email, null]);
+});
