@@ -32,9 +32,12 @@ export function createQueryListSchema(values) {
     .pipe(z.array(z.enum(values)));
 }
 
+// PostgreSQL raises an underflow error when it multiplies a number this close to zero.
+const snapToZero = (degrees) => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+
 export const idSchema = z.uuid().toLowerCase();
-export const latitudeSchema = z.number('Choose a place').min(-90).max(90);
-export const longitudeSchema = z.number('Choose a place').min(-180).max(180);
+export const latitudeSchema = z.number('Choose a place').min(-90).max(90).overwrite(snapToZero);
+export const longitudeSchema = z.number('Choose a place').min(-180).max(180).overwrite(snapToZero);
 export const pointSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export const gameTypeSchema = z.enum(GAME_TYPES, 'Choose a game type');
 export const gameNameSchema = createTextSchema({ min: 1, max: MAX_GAME_NAME_LENGTH, requiredMessage: 'Name the game' });

@@ -12,7 +12,7 @@ export function getCredentials() {
 async function loadCredentials(storage) {
   // An entry is unreadable after Android loses its keystore key; the user then signs in again.
   const storedText = await storage.getItem(STORAGE_KEY).catch(() => null);
-  useAuthStore.setState({ isRestored: true, credentials: JSON.parse(storedText) });
+  useAuthStore.setState({ credentials: JSON.parse(storedText) });
 }
 
 /**

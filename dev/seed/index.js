@@ -3,6 +3,7 @@ import { seedChat } from './chat.js';
 import { seedCommunity } from './community.js';
 import { seedCompetitions } from './competitions.js';
 import { seedLinkedSessions } from './linkedSessions.js';
+import { seedNotifications } from './notifications.js';
 import { seedPlayers } from './players.js';
 import { seedRecord } from './record.js';
 import { createScene } from './scene.js';
@@ -31,5 +32,6 @@ export async function seedScene(context) {
   }
   scene.setClock(0);
   await runScheduledJobs(context);
+  await seedNotifications(scene);
   return scene;
 }

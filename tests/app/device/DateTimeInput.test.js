@@ -3,12 +3,6 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import DateTimeInput from '../../../device/DateTimeInput';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Resolves to the props of the native picker: inline on iOS, a dialog after a press on Android. */
 async function openPicker(inputProps) {
   render(<DateTimeInput label="Start" {...inputProps} />);
