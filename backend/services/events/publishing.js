@@ -6,6 +6,7 @@ import { findNearestPlace } from '../../models/places.js';
 import { listRegistrantIds } from '../../models/registrations.js';
 import { listFollowerIds } from '../../models/stores.js';
 import { lockUser } from '../../models/users.js';
+import { assertCompetitionNotStarted } from '../competitions/guards.js';
 import { lockOrganisedGroup } from '../groups/guards.js';
 import { lockOwnedStore } from '../stores/guards.js';
 import { resolveTimeRange } from '../timeRange.js';
@@ -68,6 +69,9 @@ export function updateEvent(context, { eventId, organiserId, changes }) {
 
     const fields = { ...current, kind: current.eventKind, ...changes };
     const event = await resolveEvent(transaction, { fields, now, currentStartAt: current.startAt });
+    if (event.kind !== current.eventKind || event.startAt.getTime() !== current.startAt.getTime()) {
+      await assertCompetitionNotStarted(transaction, eventId);
+    }
     if (event.entryCap !== null && event.entryCap < current.registrationCount) {
       throw new ValidationError({ entryCap: `${current.registrationCount} players are already registered` });
     }

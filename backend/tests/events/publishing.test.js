@@ -10,6 +10,7 @@ import {
   createStoreWithOwner,
   publishEvent,
 } from '../support/community.js';
+import { createStartedCompetition, playRound } from '../support/competitions.js';
 import { CHICAGO } from '../support/places.js';
 import { createPlayer, listNotificationKinds } from '../support/players.js';
 import { useTestBackend } from '../support/useTestBackend.js';
@@ -138,4 +139,24 @@ test('refuses an edit after the end', async () => {
   const { body } = await owner.patch(path, { title: 'Late' });
 
   assert.equal(body.error, 'event_ended');
+});
+
+for (const changes of [{ kind: 'event' }, { startLocal: '2027-03-05T21:00' }]) {
+  test(`refuses ${JSON.stringify(changes)} once a competition has rounds`, async () => {
+    const competition = await createStartedCompetition(backend, 2);
+    await playRound(competition, 1);
+
+    const response = await competition.owner.patch(competition.path, changes);
+
+    assert.equal(response.body.error, 'competition_started');
+  });
+}
+
+test('accepts the whole form with an unchanged kind and start once a competition has rounds', async () => {
+  const competition = await createStartedCompetition(backend, 2);
+  await playRound(competition, 1);
+
+  const response = await competition.owner.patch(competition.path, buildEvent(competition.store, { title: 'Finals' }));
+
+  assert.equal(response.body.title, 'Finals');
 });
