@@ -22,7 +22,7 @@ function EventCard({ event }) {
       title={event.title}
       users={event.entrantPreview}
       detail={event.distanceKm === undefined ? getTimePart(event.startLocal) : formatDistance(event.distanceKm)}
-      tag={getEventTag(event)}
+      tag={getEventTag(event, now)}
       onPress={() => navigation.push('EventDetail', { eventId: event.id })}
     />
   );

@@ -1,8 +1,11 @@
 import useNow from '../../hooks/useNow';
 import { colors } from '../../styles/tokens';
 import Banner from '../ui/Banner';
+import { getEventStatus } from './eventLabels';
 
-function getBannerProps({ status, startAt, viewerRegistration, waitlistPosition, isRegistrationOpen }, now) {
+function getBannerProps(event, now) {
+  const { startAt, viewerRegistration, waitlistPosition, isRegistrationOpen } = event;
+  const status = getEventStatus(event, now);
   if (status === 'cancelled') {
     return { icon: 'calendar-remove', color: colors.danger, message: 'This event was cancelled' };
   }

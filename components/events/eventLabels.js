@@ -14,6 +14,11 @@ export const TAGS_BY_REGISTRATION = {
   dropped: { label: 'Dropped', color: colors.secondary },
 };
 
+/** The server sets `past` in a periodic job, and a cached event keeps its old `status`, so the clock decides too. */
+export function getEventStatus({ status, endAt }, now) {
+  return status === 'upcoming' && now >= new Date(endAt) ? 'past' : status;
+}
+
 function getCapacityTag({ entryCap, registrationCount }) {
   if (entryCap === null) {
     return { label: registrationCount > 0 ? `${registrationCount} going` : 'Open', color: colors.success };
@@ -24,6 +29,10 @@ function getCapacityTag({ entryCap, registrationCount }) {
 }
 
 /** The one fact that an event's card highlights: its status, the viewer's registration, or its capacity. */
-export function getEventTag(event) {
-  return TAGS_BY_STATUS[event.status] ?? TAGS_BY_REGISTRATION[event.viewerRegistration] ?? getCapacityTag(event);
+export function getEventTag(event, now) {
+  return (
+    TAGS_BY_STATUS[getEventStatus(event, now)] ??
+    TAGS_BY_REGISTRATION[event.viewerRegistration] ??
+    getCapacityTag(event)
+  );
 }

@@ -43,7 +43,7 @@ function PeriodRow({ period, onChange, onRemove }) {
   return (
     <Field hint={isOvernight(period) && describeOvernightPeriod(period)}>
       <Row gap="xs">
-        <Row isWrapping gap="xs" style={styles.times}>
+        <Row isWrapping style={styles.times}>
           <DateTimeInput mode="time" label="Opening time" value={open} onChange={(time) => onChange([time, close])} />
           <Typography color={colors.muted}>to</Typography>
           <DateTimeInput mode="time" label="Closing time" value={close} onChange={(time) => onChange([open, time])} />

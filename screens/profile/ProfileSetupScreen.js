@@ -14,7 +14,7 @@ import useSaveProfile from '../../hooks/profile/useSaveProfile';
 import useFormSubmission from '../../hooks/useFormSubmission';
 
 const ACCOUNT_TYPE_OPTIONS = [
-  { value: 'player', label: 'Player', icon: 'chess-pawn', description: 'Find games, host sessions and join groups' },
+  { value: 'player', label: 'Player', icon: 'chess-pawn', description: 'Find games and host sessions' },
   { value: 'store', label: 'Game store', icon: 'storefront', description: 'Also run a store page and post events' },
 ];
 

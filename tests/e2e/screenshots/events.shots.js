@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createEventWithEntrants } from '../../../backend/tests/support/community.js';
 import { createPlayer } from '../../../backend/tests/support/players.js';
 import { getVisibleText, pressButton } from '../support/actions.js';
@@ -49,4 +50,24 @@ test('a cancelled event, and Create Event without an organiser', async ({ backen
   const playerPage = await openApp({ player: await createPlayer(backend), path: '/events/new' });
   await getVisibleText(playerPage, 'Create a group').waitFor();
   await captureScreen(playerPage, 'events-create-not-allowed');
+});
+
+test('Event Detail offline, after the end and when not available', async ({ backend, openApp }) => {
+  const { owner, path } = await createEventWithEntrants(backend, { kind: 'event', entryCap: 24 });
+  const player = await createPlayer(backend);
+  const page = await openApp({ player, path });
+  await getVisibleText(page, 'Entrants').waitFor();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Register');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'events-detail-offline');
+
+  const missingPage = await openApp({ player, path: `/events/${randomUUID()}` });
+  await getVisibleText(missingPage, 'Not available').waitFor();
+  await captureScreen(missingPage, 'events-detail-not-available');
+
+  backend.clock.setNow('2027-03-07T12:00:00Z');
+  const ownerPage = await openApp({ player: owner, path });
+  await getVisibleText(ownerPage, 'This event has ended').waitFor();
+  await captureScreen(ownerPage, 'events-detail-ended');
 });
