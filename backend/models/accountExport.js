@@ -49,6 +49,14 @@ function buildListQueries(userId) {
     registrations: sql`
       SELECT event_id AS "eventId", title, state, registered_at AS "registeredAt"
       FROM registrations JOIN events ON events.id = event_id WHERE user_id = ${userId} ORDER BY registered_at`,
+    placings: sql`
+      SELECT event_id AS "eventId", rank, player_count AS "playerCount", wins, losses, draws
+      FROM placings WHERE user_id = ${userId}`,
+    matches: sql`
+      SELECT event_id AS "eventId", round_number AS "roundNumber", player_a_id AS "playerAId",
+        player_b_id AS "playerBId", wins_a AS "winsA", wins_b AS "winsB", draws
+      FROM registrations JOIN matches USING (event_id)
+      WHERE user_id = ${userId} AND user_id IN (player_a_id, player_b_id) ORDER BY registered_at, round_number`,
     notifications: sql`
       SELECT kind, target_kind AS "targetKind", target_id AS "targetId", subject, detail, is_read AS read,
         created_at AS "createdAt"

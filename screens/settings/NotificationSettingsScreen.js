@@ -4,27 +4,18 @@ import NotificationSwitch from '../../components/settings/NotificationSwitch';
 import Card from '../../components/ui/Card';
 import ListRow from '../../components/ui/ListRow';
 import Typography from '../../components/ui/Typography';
+import { NOTIFICATION_CATEGORIES } from '../../constants/notificationCategories';
 import { useDevice } from '../../context/DeviceContext';
 import useOwnProfile from '../../hooks/profile/useOwnProfile';
 import { colors } from '../../styles/tokens';
 
-const CATEGORY_ROWS = {
-  messages: { icon: 'forum', iconColor: colors.link, label: 'Messages', description: 'Direct and group chats' },
-  invites: {
-    icon: 'email-open',
-    iconColor: colors.pink,
-    label: 'Invites and requests',
-    description: 'Seats, waitlists and groups',
-  },
-  reminders: { icon: 'alarm', label: 'Reminders', description: 'A day and an hour before' },
-  results: { icon: 'trophy', iconColor: colors.notice, label: 'Results', description: 'Scores and pairings' },
-  friends: { icon: 'account-multiple', iconColor: colors.success, label: 'Friends', description: 'Friend requests' },
-  updates: {
-    icon: 'calendar-edit',
-    iconColor: colors.info,
-    label: 'Updates',
-    description: 'Changes, cancellations and new events',
-  },
+const CATEGORY_DESCRIPTIONS = {
+  messages: 'Direct and group chats',
+  invites: 'Invitations, requests and waitlists',
+  reminders: 'A day and an hour before',
+  results: 'Scores and pairings',
+  friends: 'Friend requests',
+  updates: 'Changes, cancellations and new events',
 };
 
 export default function NotificationSettingsScreen() {
@@ -38,8 +29,16 @@ export default function NotificationSettingsScreen() {
           Choose what alerts your phone. Everything still shows under the bell.
         </Typography>
         <Card>
-          {Object.entries(CATEGORY_ROWS).map(([category, row]) => (
-            <NotificationSwitch key={category} category={category} settings={notificationSettings} {...row} />
+          {Object.entries(NOTIFICATION_CATEGORIES).map(([category, { label, icon, color }]) => (
+            <NotificationSwitch
+              key={category}
+              category={category}
+              settings={notificationSettings}
+              label={label}
+              description={CATEGORY_DESCRIPTIONS[category]}
+              icon={icon}
+              iconColor={color}
+            />
           ))}
         </Card>
         <Card>

@@ -4,6 +4,7 @@ import { buildEvent, buildGroup, buildStore } from './community.js';
 import { createPngImage } from './images.js';
 import { LONDON } from './places.js';
 import { buildProfile } from './players.js';
+import { buildResults } from './results.js';
 import { buildSession } from './sessions.js';
 
 const PNG_IMAGE = await createPngImage();
@@ -51,7 +52,7 @@ function buildInputs({ owner, member, store, group }) {
     'PATCH /sessions/:sessionId': { ...session, scope: 'following' },
     'POST /sessions/:sessionId/cancel': { scope: 'single' },
     'POST /sessions/:sessionId/invitations': { groupId: group.id, scope: 'series' },
-    'PUT /sessions/:sessionId/results': { results: [{ userId: owner.id, attended: true, result: 'win' }], revision: 0 },
+    'PUT /sessions/:sessionId/results': buildResults([owner, member], ['win', 'noShow']),
     'POST /sessions/:sessionId/results/confirm': { revision: 1 },
     'POST /sessions/:sessionId/results/dispute': { revision: 1, reason: 'I won' },
     'POST /stores': buildStore({ privatePhone: '020' }),
