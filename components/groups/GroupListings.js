@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors } from '../../styles/tokens';
 import EventCard from '../events/EventCard';
+import CollapsedList from '../listings/CollapsedList';
 import SessionCard from '../sessions/SessionCard';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
@@ -26,9 +27,7 @@ export default function GroupListings({ group }) {
   return (
     <>
       <Section title="Upcoming sessions">
-        {sessions.map((session) => (
-          <SessionCard key={session.id} session={session} />
-        ))}
+        <CollapsedList items={sessions} renderItem={(session) => <SessionCard key={session.id} session={session} />} />
         {sessions.length === 0 && (
           <EmptyListingsCard
             icon="calendar-blank"
@@ -39,9 +38,7 @@ export default function GroupListings({ group }) {
       </Section>
       {(events.length > 0 || canPostEvents) && (
         <Section title="Upcoming events" action={canPostEvents && createEventAction}>
-          {events.map((event) => (
-            <EventCard key={event.id} event={event} />
-          ))}
+          <CollapsedList items={events} renderItem={(event) => <EventCard key={event.id} event={event} />} />
           {events.length === 0 && (
             <EmptyListingsCard icon="trophy" title="No events yet" subtitle="Run a tournament or an open day." />
           )}

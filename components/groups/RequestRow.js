@@ -1,34 +1,16 @@
 import { useApproveMember, useRemoveMember } from '../../hooks/groups/groupMutations';
-import { colors } from '../../styles/tokens';
-import IconButton from '../ui/IconButton';
-import UserRow from '../ui/UserRow';
+import JoinRequestRow from '../listings/JoinRequestRow';
 
 export default function RequestRow({ groupId, user }) {
   const approveMember = useApproveMember(groupId, user);
   const removeMember = useRemoveMember(groupId, user);
-  const isBusy = approveMember.isPending || removeMember.isPending;
 
   return (
-    <UserRow
+    <JoinRequestRow
       user={user}
-      actions={
-        <>
-          <IconButton
-            icon="close"
-            label={`Decline ${user.displayName}`}
-            color={colors.muted}
-            disabled={isBusy}
-            onPress={() => removeMember.mutate()}
-          />
-          <IconButton
-            icon="check"
-            label={`Approve ${user.displayName}`}
-            variant="primary"
-            disabled={isBusy}
-            onPress={() => approveMember.mutate()}
-          />
-        </>
-      }
+      isBusy={approveMember.isPending || removeMember.isPending}
+      onApprove={() => approveMember.mutate()}
+      onDecline={() => removeMember.mutate()}
     />
   );
 }

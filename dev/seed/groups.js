@@ -1,5 +1,6 @@
 import { createGroup } from '../../backend/services/groups/management.js';
 import { approveMember, joinGroup } from '../../backend/services/groups/membership.js';
+import { createDemoSession } from './sessions.js';
 
 const GROUPS = {
   northernDice: {
@@ -13,7 +14,7 @@ const GROUPS = {
     lng: -0.14,
     gameTypes: ['board', 'miniature'],
     gameNames: ['Brass: Birmingham', 'Azul', 'Kill Team', 'Catan'],
-    description: 'Long games and a friendly ladder, every Tuesday above the pub. Ask to join and say what you play.',
+    description: 'Long games and a friendly ladder, every Tuesday above the pub. New faces are always welcome.',
   },
   storytellers: {
     organiser: 'tom',
@@ -75,6 +76,27 @@ const GROUPS = {
   },
 };
 
+const SESSIONS_BY_GROUP = {
+  northernDice: {
+    host: 'jonas',
+    guests: ['dan', 'ravi'],
+    when: { dayOffset: 8, time: '18:30' },
+    address: 'The Grafton Arms, Kentish Town',
+    gameName: 'Terraforming Mars',
+    gameType: 'board',
+    maxSeats: 5,
+  },
+  sundayMeeples: {
+    host: 'priya',
+    guests: ['sam', 'elif'],
+    when: { dayOffset: 6, time: '14:00' },
+    address: 'Crumb Café, Haggerston',
+    gameName: 'Cascadia',
+    gameType: 'board',
+    maxSeats: 4,
+  },
+};
+
 export async function seedGroups(scene) {
   const { context, players } = scene;
   scene.groups = {};
@@ -93,5 +115,10 @@ export async function seedGroups(scene) {
       await joinGroup(context, { groupId: group.id, userId: players[requester].id });
     }
     scene.groups[key] = group;
+  }
+
+  for (const [key, session] of Object.entries(SESSIONS_BY_GROUP)) {
+    const { id: groupId, lat, lng } = scene.groups[key];
+    await createDemoSession(scene, { ...session, groupId, placeKind: 'address', lat, lng });
   }
 }

@@ -4,6 +4,27 @@ import { createPlayer } from '../../backend/tests/support/players.js';
 import { getVisibleText, openTab, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
+test('acceptance 11: a request notifies the organiser, and approval opens the group chat', async ({
+  backend,
+  openApp,
+}) => {
+  const { organiser, path } = await createGroupWithMembers(backend, { joinPolicy: 'approval' });
+  const playerPage = await openApp({ player: await createPlayer(backend, { displayName: 'Noor Begum' }), path });
+  await pressButton(playerPage, 'Request to join');
+  await getVisibleText(playerPage, 'Withdraw request').waitFor();
+
+  const organiserPage = await openApp({ player: organiser });
+  await pressButton(organiserPage, /^Notifications/);
+  await pressButton(organiserPage, /Noor Begum asked to join/);
+  await pressButton(organiserPage, 'Approve Noor Begum');
+  await pressButton(playerPage, 'Group chat');
+  await playerPage.getByRole('textbox', { name: 'Message' }).fill('Thanks for having me');
+  await pressButton(playerPage, /^Send$|^Send message$/);
+  await pressButton(organiserPage, 'Group chat');
+
+  await expect(getVisibleText(organiserPage, 'Thanks for having me')).toBeVisible();
+});
+
 test('a player creates a club and becomes its organiser', async ({ backend, openApp }) => {
   const page = await openApp({ player: await createPlayer(backend) });
   await openTab(page, 'Discover');
