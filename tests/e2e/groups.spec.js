@@ -19,7 +19,7 @@ test('acceptance 11: a request notifies the organiser, and approval opens the gr
   await pressButton(organiserPage, 'Approve Noor Begum');
   await pressButton(playerPage, 'Group chat');
   await playerPage.getByRole('textbox', { name: 'Message' }).fill('Thanks for having me');
-  await pressButton(playerPage, /^Send$|^Send message$/);
+  await pressButton(playerPage, 'Send');
   await pressButton(organiserPage, 'Group chat');
 
   await expect(getVisibleText(organiserPage, 'Thanks for having me')).toBeVisible();
