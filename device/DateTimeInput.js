@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import Chip from '../components/ui/Chip';
 import { colors } from '../styles/tokens';
 import { getDatePart, getTimePart, toEpochMs, toLocalTime } from '../utils/localTime';
-import { formatLocalDate } from '../utils/timeFormats';
 
 /** Edits the date ("2027-06-10") or the time ("18:00") of a wall clock. `mode` is 'date' or 'time'. */
 export default function DateTimeInput({ mode, value, onChange, label }) {
@@ -28,7 +29,7 @@ export default function DateTimeInput({ mode, value, onChange, label }) {
       />
     );
   }
-  const text = isDate ? formatLocalDate(value) : value;
+  const text = isDate ? format(parseISO(value), 'EEE d MMM yyyy') : value;
   return (
     <Chip
       label={text}

@@ -42,8 +42,6 @@ CREATE TABLE attendances (
   PRIMARY KEY (session_id, user_id)
 );
 
-CREATE INDEX attendances_user_index ON attendances (user_id, rsvp);
-
 -- Offsets are reused, because the mean of several random offsets would reveal the true point.
 CREATE TABLE private_place_pins (
   host_id uuid NOT NULL REFERENCES users,

@@ -15,3 +15,26 @@ ALTER TABLE attendances
   ADD COLUMN disputed_at timestamptz,
   ADD COLUMN dispute_reason text,
   ADD CHECK ((attended IS TRUE) = (result IS NOT NULL));
+
+-- A final session never changes, so finalising copies each going attendee's part into `plays` and flags the
+-- attendances. Stats then read one table, and queries about open sessions skip a user's history.
+CREATE TABLE plays (
+  user_id uuid NOT NULL REFERENCES users,
+  start_at timestamptz NOT NULL,
+  session_id uuid NOT NULL REFERENCES sessions,
+  -- The venue's calendar month, such as 2027-03.
+  month text NOT NULL,
+  game_key text NOT NULL,
+  game_name text NOT NULL,
+  game_type text NOT NULL,
+  attended boolean NOT NULL,
+  result text,
+  -- Parallel arrays over the other players who attended.
+  opponent_ids uuid[] NOT NULL,
+  opponent_results text[] NOT NULL,
+  PRIMARY KEY (user_id, start_at, session_id)
+);
+
+ALTER TABLE attendances ADD COLUMN is_final boolean NOT NULL DEFAULT false;
+
+CREATE INDEX attendances_user_index ON attendances (user_id, is_final);

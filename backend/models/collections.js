@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
+import { formatInstant } from './instants.js';
 
 const PUBLIC_COLUMNS = sql`
-  id, name, game_type AS "gameType", min_players AS "minPlayers", max_players AS "maxPlayers", added_at AS "addedAt"`;
+  id, name, game_type AS "gameType", min_players AS "minPlayers", max_players AS "maxPlayers",
+  ${formatInstant(sql`added_at`)} AS "addedAt"`;
 
 /** For other users: a note is private to its owner. */
 export function listCollectionItems(database, userId) {
@@ -55,17 +57,23 @@ export function listUserGames(database, { userId, q, limit }) {
   return database.queryRows(sql`
     WITH search AS MATERIALIZED (SELECT normalize_name(${q}) AS key),
     played AS (
-      SELECT DISTINCT ON (game_key) game_key AS name_key, game_name, game_type, start_at
-      FROM attendances JOIN sessions ON sessions.id = attendances.session_id
-      WHERE user_id = ${userId} AND rsvp = 'going' AND NOT sessions.is_hidden
+      SELECT DISTINCT ON (game_key) game_key AS name_key, game_name, game_type, start_at FROM (
+        SELECT game_key, game_name, game_type, start_at FROM plays WHERE user_id = ${userId}
+        UNION ALL
+        SELECT game_key, game_name, game_type, start_at FROM attendances JOIN sessions ON sessions.id = session_id
+        WHERE user_id = ${userId} AND NOT is_final AND rsvp = 'going' AND NOT sessions.is_hidden
+      ) games, search
+      WHERE strpos(game_key, search.key) > 0
       ORDER BY game_key, start_at DESC
     ),
-    owned AS (SELECT * FROM collection_items WHERE user_id = ${userId})
+    owned AS (
+      SELECT collection_items.* FROM collection_items, search
+      WHERE user_id = ${userId} AND strpos(name_key, search.key) > 0
+    )
     SELECT coalesce(owned.name, played.game_name) AS name, coalesce(owned.game_type, played.game_type) AS "gameType",
       min_players AS "minPlayers", max_players AS "maxPlayers",
       CASE WHEN owned.id IS NULL THEN 'history' ELSE 'collection' END AS source
     FROM owned FULL JOIN played USING (name_key), search
-    WHERE strpos(name_key, search.key) > 0
     ORDER BY name_key = search.key DESC, starts_with(name_key, search.key) DESC, start_at DESC NULLS LAST,
       added_at DESC, name_key
     LIMIT ${limit}`);

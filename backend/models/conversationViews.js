@@ -6,7 +6,8 @@ import {
   isUserHiddenFrom,
   SHARED_TITLE,
 } from './conversationAccess.js';
-import { canSeeMessage, formatInstant, selectMessage, toMessage } from './messageViews.js';
+import { formatInstant } from './instants.js';
+import { canSeeMessage, selectMessage, toMessage } from './messageViews.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeUser } from './visibility.js';
 
@@ -68,14 +69,23 @@ export async function findConversationView(database, { conversationId, viewerId 
   return row && toConversation(row);
 }
 
-/** Until its first message, a session's conversation is listed for nobody and a direct one for its creator only. */
+/**
+ * Until its first message, a session's conversation is listed for nobody and a direct one for its creator only.
+ * OFFSET 0 makes the sort come first, so that access is checked for one page instead of for every conversation.
+ */
 export async function listConversationViews(database, { viewerId, cursorValues, rowLimit }) {
   const [sortAt, id] = cursorValues ?? [null, null];
   const rows = await database.queryRows(sql`
-    SELECT ${selectConversationFields(viewerId)} ${fromViewerConversations(viewerId)}
-      AND (conversations.last_sequence > 0 OR conversations.kind = 'group' OR conversations.creator_id = ${viewerId})
-      AND (${id}::uuid IS NULL OR (${SORT_TIME}, conversations.id) < (${sortAt}, ${id}))
-    ORDER BY ${SORT_TIME} DESC, conversations.id DESC LIMIT ${rowLimit}`);
+    SELECT ${selectConversationFields(viewerId)} FROM (
+      SELECT conversations.*, viewer AS membership, ${SORT_TIME} AS sort_at
+      FROM conversation_members AS viewer JOIN conversations ON conversations.id = viewer.conversation_id
+      WHERE viewer.user_id = ${viewerId}
+        AND (conversations.last_sequence > 0 OR conversations.kind = 'group' OR conversations.creator_id = ${viewerId})
+        AND (${id}::uuid IS NULL OR (${SORT_TIME}, conversations.id) < (${sortAt}, ${id}))
+      ORDER BY sort_at DESC, conversations.id DESC OFFSET 0
+    ) AS conversations, LATERAL (SELECT (membership).*) AS viewer
+    WHERE ${canOpenConversation(viewerId)}
+    ORDER BY sort_at DESC, conversations.id DESC LIMIT ${rowLimit}`);
   return rows.map(toConversation);
 }
 

@@ -46,9 +46,11 @@ function selectMatchingUsers({ viewerId, q, handle, candidateIds }) {
 
 /** `page` is a subquery of `users` rows with a `sort_key`. */
 function listPlayerRows(database, page, { viewerId, q, area }) {
+  // OFFSET 0 keeps this one lookup per game of theirs; a join would read the viewer's whole collection for each row.
   const commonGames = sql`
-    collection_items theirs JOIN collection_items own USING (name_key)
-    WHERE theirs.user_id = users.id AND own.user_id = ${viewerId}`;
+    collection_items theirs, LATERAL (
+      SELECT name FROM collection_items WHERE user_id = ${viewerId} AND name_key = theirs.name_key OFFSET 0
+    ) own WHERE theirs.user_id = users.id`;
   return database.queryRows(sql`
     SELECT 'player' AS kind, users.id, users.display_name AS title, ${USER_SUMMARY} AS user,
       CASE WHEN point IS NOT NULL THEN ${selectDistanceKm(sql`point`, area.centre)} END AS "distanceKm",

@@ -1,16 +1,7 @@
 import sql from 'sql-template-tag';
-import { GAME_LABEL, selectPlays } from './stats.js';
+import { selectByGame, selectPlays } from './stats.js';
 import { USER_SUMMARY } from './users.js';
 import { canSeeUser } from './visibility.js';
-
-/** One row per play and other player, where both attended. */
-function selectEncounters(filter) {
-  return sql`
-    SELECT plays.*, other.user_id AS opponent_id, other.result AS opponent_result
-    FROM (${selectPlays(filter)}) plays
-    JOIN attendances other ON other.session_id = plays.session_id AND other.user_id <> ${filter.userId}
-    WHERE plays.attended AND other.attended`;
-}
 
 // A win beats a draw and a draw beats a loss. An unranked result on either side counts only in `played`.
 const RECORD = sql`
@@ -22,19 +13,25 @@ const RECORD = sql`
 
 export function findHeadToHead(database, { filter, opponentId }) {
   return database.queryRow(sql`
-    WITH encounters AS MATERIALIZED (${selectEncounters(filter)} AND other.user_id = ${opponentId})
+    WITH encounters AS MATERIALIZED (
+      SELECT start_at, session_id, game_key, game_name, game_type, result,
+        opponent_results[array_position(opponent_ids, ${opponentId})] AS opponent_result
+      FROM (${selectPlays(filter)}) plays WHERE attended AND ${opponentId} = ANY (opponent_ids)
+    )
     SELECT
       (SELECT to_json(overall) FROM (SELECT ${RECORD} FROM encounters) overall) AS overall,
-      to_json(ARRAY(
-        SELECT games FROM (SELECT ${GAME_LABEL}, ${RECORD} FROM encounters GROUP BY game_key) games
-        ORDER BY played DESC, "gameName"
-      )) AS games`);
+      ${selectByGame(sql`encounters`, RECORD)} AS games`);
 }
 
 export function listFrequentOpponents(database, { filter, limit }) {
   return database.queryRows(sql`
     SELECT ${USER_SUMMARY} AS user, played, wins, losses, draws, together
-    FROM (SELECT opponent_id, ${RECORD} FROM (${selectEncounters(filter)}) encounters GROUP BY opponent_id) records
+    FROM (
+      SELECT opponent_id, ${RECORD} FROM (
+        SELECT result, unnest(opponent_ids) AS opponent_id, unnest(opponent_results) AS opponent_result
+        FROM (${selectPlays(filter)}) plays WHERE attended
+      ) encounters GROUP BY opponent_id
+    ) records
     JOIN users ON users.id = records.opponent_id
     WHERE ${canSeeUser(filter.userId)}
     ORDER BY played DESC, users.id LIMIT ${limit}`);

@@ -1,11 +1,7 @@
 import sql from 'sql-template-tag';
 import { isUserHiddenFrom } from './conversationAccess.js';
+import { formatInstant } from './instants.js';
 import { USER_SUMMARY } from './users.js';
-
-/** Formats an instant inside JSON as `Date.toISOString` does. Connections use the UTC time zone. */
-export function formatInstant(column) {
-  return sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** Whether the `messages` row in scope is neither deleted nor hidden by a moderator. */
 export const HAS_CONTENT = sql`(NOT messages.is_hidden AND (messages.text IS NOT NULL OR messages.media_id IS NOT NULL))`;

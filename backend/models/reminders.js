@@ -5,7 +5,7 @@ const PARTICIPATIONS = sql`(
   SELECT 'session' AS target_kind, sessions.id AS target_id, game_name AS subject, start_at, start_local,
     user_id, rsvp_at AS joined_at
   FROM sessions JOIN attendances ON attendances.session_id = sessions.id
-  WHERE status = 'scheduled' AND NOT is_hidden AND rsvp = 'going'
+  WHERE status = 'scheduled' AND NOT is_hidden AND rsvp = 'going' AND NOT is_final
   UNION ALL
   SELECT 'event', events.id, title, start_at, start_local, user_id, registered_at
   FROM events JOIN registrations ON registrations.event_id = events.id

@@ -78,6 +78,21 @@ export function markFinalIfDue(transaction, { sessionId, now }) {
     RETURNING id, game_name AS "gameName"`);
 }
 
+/** Copies a final session into the history of those who were going. */
+export function insertPlays(transaction, sessionId) {
+  const otherPlayers = sql`
+    FROM attendances other WHERE other.session_id = sessions.id AND other.attended AND other.user_id <> own.user_id
+    ORDER BY other.user_id`;
+  return transaction.execute(sql`
+    WITH own AS (UPDATE attendances SET is_final = true WHERE session_id = ${sessionId} RETURNING *)
+    INSERT INTO plays (
+      user_id, start_at, session_id, month, game_key, game_name, game_type, attended, result, opponent_ids,
+      opponent_results)
+    SELECT own.user_id, start_at, sessions.id, left(start_local, 7), game_key, game_name, game_type, own.attended,
+      own.result, ARRAY(SELECT other.user_id ${otherPlayers}), ARRAY(SELECT other.result ${otherPlayers})
+    FROM own JOIN sessions ON sessions.id = own.session_id WHERE own.rsvp = 'going'`);
+}
+
 /** A session is fully confirmed but not final when its last outstanding attendee deleted their account. */
 export function lockSessionsDueForFinal(transaction, { now, limit }) {
   return transaction.queryRows(sql`
@@ -102,7 +117,7 @@ export function listPendingResults(database, { viewerId, now, endedAfter, limit 
       results_revision AS "resultsRevision", results_deadline_at AS "resultsDeadlineAt", ${IS_DISPUTED} AS "isDisputed"
     FROM (
       SELECT sessions.* FROM attendances own JOIN sessions ON sessions.id = own.session_id
-      WHERE own.user_id = ${viewerId} AND own.rsvp = 'going' AND status IN ('scheduled', 'awaitingResults')
+      WHERE own.user_id = ${viewerId} AND NOT own.is_final AND own.rsvp = 'going' AND status IN ('scheduled', 'awaitingResults')
         AND ${canSeeSession(viewerId)}
         AND CASE
           WHEN results_revision = 0 THEN host_id = ${viewerId} AND start_at <= ${now} AND end_at > ${endedAfter}

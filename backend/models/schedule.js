@@ -6,9 +6,9 @@ import { canSeeSession } from './visibility.js';
 
 function matchesView(view, now) {
   const conditionsByView = {
-    upcoming: sql`rsvp IN ('going', 'requested', 'waitlisted') AND end_at > ${now} AND status <> 'final'`,
+    upcoming: sql`rsvp IN ('going', 'requested', 'waitlisted') AND end_at > ${now}`,
     invites: sql`rsvp = 'invited' AND start_at > ${now} AND status = 'scheduled'`,
-    past: sql`rsvp = 'going' AND (end_at <= ${now} OR status = 'final')`,
+    past: sql`rsvp = 'going' AND end_at <= ${now}`,
   };
   return conditionsByView[view];
 }
@@ -19,13 +19,14 @@ function getPaging({ view, after }) {
   return { order, isAfterCursor: after ? sql`(start_at, id) ${operator} (${after[0]}, ${after[1]})` : sql`true` };
 }
 
+/** Leaves out final sessions, which `listPlayHistory` lists. */
 export function listScheduledSessions(database, { viewerId, view, now, after, limit }) {
   const { order, isAfterCursor } = getPaging({ view, after });
   return database.queryRows(sql`
     SELECT ${selectSessionCard(viewerId)} FROM (
       SELECT sessions.* FROM attendances JOIN sessions ON sessions.id = attendances.session_id
-      WHERE attendances.user_id = ${viewerId} AND ${matchesView(view, now)} AND ${canSeeSession(viewerId)}
-        AND ${isAfterCursor}
+      WHERE attendances.user_id = ${viewerId} AND NOT attendances.is_final AND ${matchesView(view, now)}
+        AND ${canSeeSession(viewerId)} AND ${isAfterCursor}
       ORDER BY ${order} LIMIT ${limit}
     ) sessions ORDER BY ${order}`);
 }

@@ -5,17 +5,25 @@ import { canSeeSession } from './visibility.js';
 /** One row per final session that the user was going to, no-shows included. Every filter is optional. */
 export function selectPlays({ userId, from = null, to = null, gameName = null }) {
   return sql`
-    SELECT session_id, start_at, start_local, game_key, game_name, game_type, attended, result
-    FROM attendances JOIN sessions ON sessions.id = attendances.session_id
-    WHERE user_id = ${userId} AND rsvp = 'going' AND status = 'final'
+    SELECT * FROM plays
+    WHERE user_id = ${userId}
       AND start_at BETWEEN coalesce(${from}::timestamptz, '-infinity') AND coalesce(${to}::timestamptz, 'infinity')
       AND (${gameName}::text IS NULL OR game_key = (SELECT normalize_name(${gameName})))`;
 }
 
-/** Aggregates over one game's plays: a game is shown as it was entered most recently. */
-export const GAME_LABEL = sql`
-  (array_agg(game_name ORDER BY start_at DESC, session_id DESC))[1] AS "gameName",
-  (array_agg(game_type::text ORDER BY start_at DESC, session_id DESC))[1] AS "gameType"`;
+/**
+ * A JSON array with one object per game in the relation `source`, most played first. `aggregates` must include
+ * `played`. A game is shown as it was entered most recently.
+ */
+export function selectByGame(source, aggregates) {
+  return sql`to_json(ARRAY(
+    SELECT games FROM (
+      SELECT (array_agg(game_name ORDER BY start_at DESC, session_id DESC))[1] AS "gameName",
+        (array_agg(game_type ORDER BY start_at DESC, session_id DESC))[1] AS "gameType", ${aggregates}
+      FROM ${source} GROUP BY game_key
+    ) games ORDER BY played DESC, "gameName"
+  ))`;
+}
 
 /** Rounding a `numeric` takes a half upwards. An empty denominator gives NULL. */
 function selectPercentage(numerator, denominator) {
@@ -48,29 +56,33 @@ export function findLastGame(database, filter) {
 /** `playedByMonth` is keyed by the venue's calendar month, such as `2027-03`, and omits empty months. */
 export function findStats(database, filter) {
   return database.queryRow(sql`
-    WITH plays AS MATERIALIZED (${selectPlays(filter)})
+    WITH plays AS NOT MATERIALIZED (${selectPlays(filter)})
     SELECT
       (SELECT to_json(overall) FROM (SELECT ${TOTALS} FROM plays) overall) AS overall,
-      to_json(ARRAY(
-        SELECT games FROM (SELECT ${GAME_LABEL}, ${TOTALS} FROM plays GROUP BY game_key) games
-        ORDER BY played DESC, "gameName"
-      )) AS games,
+      ${selectByGame(sql`plays`, TOTALS)} AS games,
       (SELECT coalesce(json_object_agg(month, played), '{}') FROM (
-        SELECT left(start_local, 7) AS month, count(*) AS played FROM plays WHERE attended GROUP BY 1
+        SELECT month, count(*) AS played FROM plays WHERE attended GROUP BY 1
       ) months) AS "playedByMonth",
-      (SELECT count(*) FROM (
-        SELECT bool_and(result = 'win') OVER (ORDER BY start_at DESC, session_id DESC) AS is_in_streak
-        FROM plays WHERE result <> 'unranked'
-      ) ranked WHERE is_in_streak) AS "winStreak"`);
+      (SELECT count(*) FROM plays WHERE result = 'win' AND ((start_at, session_id) < (
+        SELECT start_at, session_id FROM plays WHERE result IN ('loss', 'draw')
+        ORDER BY start_at DESC, session_id DESC LIMIT 1
+      )) IS NOT TRUE) AS "winStreak"`);
 }
 
-/** Latest first. `before` is the `[startAt, id]` of the previous page's last item. */
+/**
+ * Latest first. `before` is the `[startAt, id]` of the previous page's last item.
+ * OFFSET 0 keeps the join a lookup per play, which stops at `limit`.
+ */
 export function listPlayHistory(database, { filter, before, limit }) {
   return database.queryRows(sql`
     SELECT ${selectSessionCard(filter.userId)} FROM (
-      SELECT sessions.* FROM (${selectPlays(filter)}) plays JOIN sessions ON sessions.id = plays.session_id
-      WHERE ${canSeeSession(filter.userId)}
-        AND ${before ? sql`(sessions.start_at, sessions.id) < (${before[0]}, ${before[1]})` : sql`true`}
-      ORDER BY sessions.start_at DESC, sessions.id DESC LIMIT ${limit}
+      SELECT sessions.* FROM (
+        ${selectPlays(filter)} AND ${before ? sql`(start_at, session_id) < (${before[0]}, ${before[1]})` : sql`true`}
+        ORDER BY start_at DESC, session_id DESC
+      ) plays
+      CROSS JOIN LATERAL (
+        SELECT * FROM sessions WHERE id = plays.session_id AND ${canSeeSession(filter.userId)} OFFSET 0
+      ) sessions
+      ORDER BY plays.start_at DESC, plays.session_id DESC LIMIT ${limit}
     ) sessions ORDER BY start_at DESC, id DESC`);
 }

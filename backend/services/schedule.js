@@ -1,4 +1,5 @@
 import { listScheduledEvents, listScheduledSessions } from '../models/schedule.js';
+import { listPlayHistory } from '../models/stats.js';
 import { buildPage, decodeCursor } from '../utils/pagination.js';
 import { timeCursorSchema } from '../utils/timeCursor.js';
 
@@ -14,11 +15,14 @@ export async function getSchedule({ database, clock }, { viewerId, view, cursor,
     after: decodeCursor(cursor, timeCursorSchema),
     limit: limit + 1,
   };
-  const [sessions, events] = await Promise.all([
+  const lists = await Promise.all([
     listScheduledSessions(database, search),
     view === 'invites' ? [] : listScheduledEvents(database, search),
+    view === 'past'
+      ? listPlayHistory(database, { filter: { userId: viewerId }, before: search.after, limit: search.limit })
+      : [],
   ]);
-  const rows = [...sessions, ...events].sort(compareByStart);
+  const rows = lists.flat().sort(compareByStart);
   return buildPage(view === 'past' ? rows.reverse() : rows, {
     limit,
     getCursorValues: (item) => [item.startAt, item.id],

@@ -1,16 +1,13 @@
-import { idSchema, instantSchema } from '@tablemoot/schemas/common';
 import { subHours } from 'date-fns';
-import { z } from 'zod';
 import { listCurrentMatches } from '../../models/matches.js';
 import { listCompetitionTotalsByGame, listPlacings } from '../../models/placings.js';
 import { buildPage, decodeCursor } from '../../utils/pagination.js';
+import { timeCursorSchema } from '../../utils/timeCursor.js';
 
 const MAX_CURRENT_MATCH_COUNT = 10;
 
 // A competition that nobody finishes leaves its players' Plans this long after its end time.
 const OVERRUN_HOURS = 24;
-
-const placingCursorSchema = z.tuple([instantSchema, idSchema]);
 
 export async function getCurrentMatches({ database, clock }, { userId }) {
   const endsAfter = subHours(clock.getNow(), OVERRUN_HOURS);
@@ -20,7 +17,7 @@ export async function getCurrentMatches({ database, clock }, { userId }) {
 
 /** @param filter `{userId, from?, to?, gameName?}` */
 export async function getCompetitionStats({ database }, { cursor, limit, ...filter }) {
-  const before = decodeCursor(cursor, placingCursorSchema);
+  const before = decodeCursor(cursor, timeCursorSchema);
   const [placings, games] = await Promise.all([
     listPlacings(database, { filter, before, limit: limit + 1 }),
     listCompetitionTotalsByGame(database, filter),
