@@ -1,27 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { colors } from '../../styles/tokens';
 import EventCard from '../events/EventCard';
+import CollapsedList from '../listings/CollapsedList';
 import SessionCard from '../sessions/SessionCard';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
-
-const COLLAPSED_CARD_COUNT = 4;
-
-function CollapsedList({ items, renderItem }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_CARD_COUNT);
-  return (
-    <>
-      {shownItems.map(renderItem)}
-      {shownItems.length < items.length && (
-        <Button variant="link" label={`Show all ${items.length}`} onPress={() => setIsExpanded(true)} />
-      )}
-    </>
-  );
-}
 
 function NoEventsCard({ store }) {
   const visitorHint = store.isFollowing ? 'We’ll tell you when one is posted' : 'Follow to hear about the next one';
