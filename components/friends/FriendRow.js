@@ -1,6 +1,7 @@
 import useOpenDirectChat from '../../hooks/chat/useOpenDirectChat';
 import { useRemoveFriendship, useRequestFriendship } from '../../hooks/friends/friendMutations';
 import { colors } from '../../styles/tokens';
+import { joinParts } from '../../utils/text';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import UserRow from '../ui/UserRow';
@@ -55,8 +56,10 @@ const ACTIONS_BY_STATE = {
   friends: MessageButton,
 };
 
-export default function FriendRow({ user, friendState }) {
+/** `matchedGame` explains a search result that matched by collection. */
+export default function FriendRow({ user, friendState, matchedGame }) {
   const Actions = ACTIONS_BY_STATE[friendState];
+  const subtitle = joinParts(`@${user.handle}`, matchedGame && `Has ${matchedGame}`);
   // The key drops a pending mutation's state when the list recycles this row.
-  return <UserRow user={user} actions={<Actions key={user.id} user={user} />} />;
+  return <UserRow user={user} subtitle={subtitle} actions={<Actions key={user.id} user={user} />} />;
 }

@@ -72,7 +72,7 @@ export default function GameField({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {games.length > 0 && <SuggestionList games={games} onSelect={selectGame} />}
+      {games.length > 0 && <SuggestionList key={games[0].name} games={games} onSelect={selectGame} />}
       <FormField form={form} name="gameType" input={ChipGroup} label="Game type" options={GAME_TYPE_OPTIONS} />
     </Column>
   );

@@ -15,8 +15,7 @@ import ProfileHeader from './ProfileHeader';
 import ProfileLinks from './ProfileLinks';
 import TotalsStrip from './TotalsStrip';
 
-/** Uses the whole collection instead of the profile's preview, so that queued edits show here too. */
-function OwnShelf({ items }) {
+function OwnShelf({ items, totalCount }) {
   const navigation = useNavigation();
   const latestItems = useMemo(() => listLatestItems(items), [items]);
   const openCollection = () => navigation.push('Collection');
@@ -24,7 +23,7 @@ function OwnShelf({ items }) {
   return (
     <CollectionShelf
       items={latestItems}
-      totalCount={items.length}
+      totalCount={totalCount}
       onOpen={openCollection}
       emptyState={
         <Card>
@@ -46,6 +45,9 @@ export default function OwnProfile() {
   const recordQuery = useUserProfile(accountQuery.data.id);
   const collectionQuery = useOwnCollection();
   const refetch = () => Promise.all([accountQuery, recordQuery, collectionQuery].map((query) => query.refetch()));
+  // The whole collection includes queued edits. The profile's preview stands in until it loads.
+  const shelfItems = collectionQuery.data?.items ?? recordQuery.data?.collectionPreview;
+  const itemCount = collectionQuery.data?.items.length ?? recordQuery.data?.collectionCount;
 
   return (
     <ScrollContent query={{ refetch }}>
@@ -53,7 +55,7 @@ export default function OwnProfile() {
       <QueryBoundary query={recordQuery} isCompact skeleton={<Skeleton heights={[72, 110]} />}>
         {(record) => <TotalsStrip totals={record.stats} />}
       </QueryBoundary>
-      {collectionQuery.data && <OwnShelf items={collectionQuery.data.items} />}
+      {shelfItems && <OwnShelf items={shelfItems} totalCount={itemCount} />}
       <ProfileLinks account={accountQuery.data} record={recordQuery.data} />
     </ScrollContent>
   );

@@ -23,7 +23,7 @@ export default function RecordRow({ leading, title, record, onPress }) {
   const isHeadToHead = record.together !== undefined;
 
   return (
-    <Container onPress={onPress} style={styles.row}>
+    <Container onPress={onPress} style={[styles.row, isHeadToHead && styles.spacedRow]}>
       {leading}
       <Column isFlexible gap="xs">
         <Row>
@@ -48,6 +48,7 @@ export default function RecordRow({ leading, title, record, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48 },
+  spacedRow: { paddingVertical: spacing.xs },
   title: { flex: 1 },
   bar: { flexDirection: 'row', gap: 2, height: 6, borderRadius: radii.pill },
   emptyBar: { backgroundColor: colors.card },

@@ -16,9 +16,9 @@ import useImportCollection from '../../hooks/collection/useImportCollection';
 import { colors } from '../../styles/tokens';
 
 const EXPORT_STEPS = [
-  { icon: 'numeric-1', title: 'Open your collection', subtitle: 'On boardgamegeek.com, signed in' },
-  { icon: 'numeric-2', title: 'Download the CSV file', subtitle: 'Use the export link above your games' },
-  { icon: 'numeric-3', title: 'Choose that file here', subtitle: 'Games you already have are skipped' },
+  { icon: 'web', title: '1. Open your collection', subtitle: 'On boardgamegeek.com, signed in' },
+  { icon: 'download', title: '2. Download the CSV file', subtitle: 'Use the export link above your games' },
+  { icon: 'file-table', title: '3. Choose that file here', subtitle: 'Games you already have are skipped' },
 ];
 
 export default function ImportCollectionScreen({ navigation }) {
@@ -67,14 +67,17 @@ export default function ImportCollectionScreen({ navigation }) {
       </ScrollContent>
       <Footer>
         {mutation.isError && <Banner icon="alert-circle" color={colors.danger} message={mutation.error.message} />}
-        {mutation.isPending && <ImportProgress fileName={fileName} uploadFraction={uploadFraction} />}
-        <Button
-          label="Choose CSV file"
-          icon="file-upload"
-          variant="commit"
-          isBusy={mutation.isPending}
-          onPress={() => pickFile.mutate()}
-        />
+        {mutation.isPending ? (
+          <ImportProgress fileName={fileName} uploadFraction={uploadFraction} />
+        ) : (
+          <Button
+            label="Choose CSV file"
+            icon="file-upload"
+            variant="commit"
+            isBusy={pickFile.isPending}
+            onPress={() => pickFile.mutate()}
+          />
+        )}
       </Footer>
     </Screen>
   );

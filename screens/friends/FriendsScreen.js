@@ -11,7 +11,7 @@ import usePlayerSearch from '../../hooks/friends/usePlayerSearch';
 const SKELETON = <Skeleton heights={[48, 48, 48, 48, 48]} />;
 
 const createRows = (users, friendState) => users.map((user) => ({ id: user.id, user, friendState }));
-const renderRow = ({ user, friendState }) => <FriendRow user={user} friendState={friendState} />;
+const renderRow = (row) => <FriendRow user={row.user} friendState={row.friendState} matchedGame={row.matchedGame} />;
 
 function getFriendRows({ items, incoming, outgoing, friendCount, incomingCount, outgoingCount }) {
   const headingsByState = {
@@ -34,7 +34,7 @@ function getSearchRows(players, { items: friends = [], incoming = [], outgoing =
   const statesById = new Map(knownRows.map((row) => [row.id, row.friendState]));
   const playerRows = players
     .filter(({ id, isFriend }) => !isFriend && statesById.get(id) !== 'friends')
-    .map(({ id, user }) => ({ id, user, friendState: statesById.get(id) ?? 'none' }));
+    .map(({ id, user, matchedGame }) => ({ id, user, matchedGame, friendState: statesById.get(id) ?? 'none' }));
   return insertHeadings([...friendRows, ...playerRows], (row) =>
     row.friendState === 'friends' ? 'Your friends' : 'Players',
   );
@@ -52,7 +52,7 @@ function FriendList() {
         <EmptyState
           icon="account-multiple"
           title="No friends yet"
-          message="Search above for the people you play with. Friends can invite each other and see friends-only sessions."
+          message="Search above for the people you play with, then invite them to your table."
         />
       }
     />

@@ -10,6 +10,7 @@ import Column from '../../components/ui/Column';
 import IconButton from '../../components/ui/IconButton';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import QueryList from '../../components/ui/QueryList';
+import QueryRefreshControl from '../../components/ui/QueryRefreshControl';
 import SectionHeading from '../../components/ui/SectionHeading';
 import { useStats, useStatsHistory } from '../../hooks/stats/statsQueries';
 import useNow from '../../hooks/useNow';
@@ -23,6 +24,7 @@ export default function GameStatsScreen({ navigation, route }) {
   const filters = { ...getRangeInstants(range, now), gameName };
   const statsQuery = useStats(filters);
   const historyQuery = useStatsHistory(filters);
+  const refetch = () => Promise.all([statsQuery.refetch(), historyQuery.refetch()]);
   const gameType = statsQuery.data?.games[0]?.gameType;
 
   const hostButton = gameType && (
@@ -50,6 +52,7 @@ export default function GameStatsScreen({ navigation, route }) {
           <QueryList
             query={historyQuery}
             header={renderHeader(stats)}
+            refreshControl={<QueryRefreshControl query={{ refetch }} />}
             renderRow={(session) => <SessionCard session={session} />}
             emptyState={<StatsEmptyState range={range} onChangeRange={setRange} />}
           />

@@ -56,6 +56,16 @@ test('a suggestion for an alias fills in the full name and the type', async ({ b
   await expect(page.getByRole('radio', { name: 'Miniature' })).toBeChecked();
 });
 
+test('editing a game’s type moves it to that group', async ({ backend, openApp }) => {
+  const page = await openApp({ player: await createPlayerWithGame(backend, 'Hanabi'), path: '/collection' });
+
+  await getGameRow(page, 'Hanabi').click();
+  await page.getByRole('radio', { name: 'Card' }).click();
+  await pressButton(page, 'Save changes');
+
+  await expect(getVisibleText(page, 'Card · 1')).toBeVisible();
+});
+
 test('the form refuses a name that the collection already has', async ({ backend, openApp }) => {
   const page = await openApp({ player: await createPlayerWithGame(backend, 'Azul'), path: '/collection' });
   await getGameRow(page, 'Azul').waitFor();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPlayer } from '../../../backend/tests/support/players.js';
 import { getVisibleText, openTab, pressButton } from '../support/actions.js';
 import { chooseImportFile, MIXED_EXPORT_CSV } from '../support/collection.js';
@@ -62,7 +63,9 @@ test('Friends and other players’ profiles', async ({ demo, openApp }) => {
 
 test('a new player’s empty states and first import', async ({ backend, openApp }) => {
   const displayName = 'Maximiliana Wolfeschlegelstein';
-  const page = await openApp({ player: await createPlayer(backend, { displayName, handle: 'maximiliana' }) });
+  const bio =
+    'Heavy euros, 囲碁 and painting miniatures. Happy to teach anything on my shelf, and I always bring snacks.';
+  const page = await openApp({ player: await createPlayer(backend, { displayName, bio, handle: 'maximiliana' }) });
   await openTab(page, 'Profile');
   await captureWithText(page, 'Start your collection', 'profile-new');
   await pressButton(page, /^Stats/);
@@ -94,4 +97,26 @@ test('a new player’s empty states and first import', async ({ backend, openApp
   await page.context().setOffline(true);
   await pressButton(page, 'Add to collection');
   await captureWithText(page, 'Miniature · 1', 'collection-offline');
+});
+
+test('loading, failed, offline and unavailable states', async ({ backend, openApp }) => {
+  const player = await createPlayer(backend);
+  const page = await openApp({ player, path: `/users/${randomUUID()}` });
+  await captureWithText(page, 'Not available', 'profile-not-available');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Profile');
+
+  const statsRoutePromise = new Promise((resolve) => page.route('**/me/stats*', resolve, { times: 1 }));
+  await pressButton(page, /^Stats/);
+  const statsRoute = await statsRoutePromise;
+  await captureScreen(page, 'stats-loading');
+  await page.route('**/me/stats*', (route) => route.abort());
+  await statsRoute.abort();
+  await captureWithText(page, 'Retry', 'stats-error');
+
+  await pressButton(page, 'Back');
+  await page.context().setOffline(true);
+  await captureWithText(page, "You're offline. Showing what was saved.", 'profile-offline');
+  await pressButton(page, /^Friends/);
+  await captureWithText(page, 'No connection', 'friends-offline');
 });
