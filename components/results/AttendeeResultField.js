@@ -8,7 +8,7 @@ import Row from '../ui/Row';
 import Tag from '../ui/Tag';
 import Touchable from '../ui/Touchable';
 import Typography from '../ui/Typography';
-import { RESULT_TAGS } from './resultLabels';
+import { formatAttendeeName, RESULT_TAGS } from './resultLabels';
 import ResultPicker from './ResultPicker';
 
 const ATTENDED_TAG = { label: 'Attended', color: colors.success };
@@ -29,7 +29,7 @@ export default function AttendeeResultField({ form, index, user, isViewer }) {
       <Row gap="md">
         <Avatar user={user} size={36} />
         <Typography variant="subheading" numberOfLines={2} style={styles.name}>
-          {isViewer ? `${user.displayName} (you)` : user.displayName}
+          {formatAttendeeName(user, isViewer)}
         </Typography>
         <Touchable
           role="switch"

@@ -65,7 +65,7 @@ export default function Celebration() {
   }
   return (
     <Portal>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View testID="celebration" aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
         {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
           <Particle key={index} index={index} progress={progress} maxDistance={height / 3.5} />
         ))}

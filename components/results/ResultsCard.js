@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useNow from '../../hooks/useNow';
+import { useAuthStore } from '../../state/authStore';
 import { colors } from '../../styles/tokens';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -10,7 +11,7 @@ import Tag from '../ui/Tag';
 import Typography from '../ui/Typography';
 import UserRow from '../ui/UserRow';
 import DisputeList from './DisputeList';
-import { formatResultsDeadline, RESULT_TAGS } from './resultLabels';
+import { formatAttendeeName, formatResultsDeadline, RESULT_TAGS } from './resultLabels';
 
 const COLLAPSED_ROW_COUNT = 8;
 const RESULT_ORDER = ['win', 'draw', 'loss', 'unranked', null];
@@ -42,11 +43,17 @@ function getConfirmationText({ isOutstanding, confirmed }) {
   return confirmed ? 'Confirmed' : null;
 }
 
-/** Saved results, winners first, with the deadline and who is yet to confirm. */
+/** Saved results, with the deadline and who is yet to confirm. */
 export default function ResultsCard({ session }) {
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const attendees = [...session.attendees].sort(compareByResult);
+  const viewerId = useAuthStore((state) => state.credentials?.accountId);
+  const isViewer = ({ user }) => user.id === viewerId;
+  // The viewer's row comes first, so that collapsing never hides the result that they confirm.
+  const attendees = [
+    ...session.attendees.filter(isViewer),
+    ...session.attendees.filter((attendee) => !isViewer(attendee)).sort(compareByResult),
+  ];
   const shownAttendees = isExpanded ? attendees : attendees.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
@@ -67,6 +74,7 @@ export default function ResultsCard({ session }) {
         <UserRow
           key={attendee.user.id}
           user={attendee.user}
+          title={formatAttendeeName(attendee.user, isViewer(attendee))}
           subtitle={getConfirmationText(attendee)}
           trailing={<Tag {...RESULT_TAGS[attendee.result ?? 'noShow']} />}
         />

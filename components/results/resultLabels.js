@@ -12,6 +12,10 @@ export const RESULT_TAGS = {
   noShow: { label: 'No-show', color: colors.danger },
 };
 
+export function formatAttendeeName({ displayName }, isViewer) {
+  return isViewer ? `${displayName} (you)` : displayName;
+}
+
 /** "Final in 31 hours". */
 export function formatResultsDeadline(deadlineAt, now) {
   const remainingMs = new Date(deadlineAt) - now;

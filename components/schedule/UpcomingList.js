@@ -48,7 +48,8 @@ export default function UpcomingList() {
   const refetch = () => Promise.all([scheduleQuery.refetch(), pendingQuery.refetch()]);
 
   function renderListing(listing) {
-    const isNextSession = listing.kind === 'session' && listing === scheduleQuery.data.items[0];
+    const isNextSession =
+      listing.kind === 'session' && listing.status !== 'cancelled' && listing === scheduleQuery.data.items[0];
     return isNextSession ? <NextSessionCard session={listing} /> : <ScheduleCard listing={listing} />;
   }
 

@@ -45,7 +45,7 @@ export default function AttendeeLinks({ session }) {
         icon="bookshelf"
         iconColor={colors.link}
         title="What can we play?"
-        subtitle="The games that everyone going owns"
+        subtitle="Everyone’s games in one list"
         onPress={() => openScreen('SessionGames')}
       />
     </Card>

@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useConfirmResults } from '../../hooks/results/resultMutations';
+import { requestConfirmation } from '../../state/dialogStore';
 import Footer from '../layout/Footer';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import JoinButton from './JoinButton';
 import LeaveButton from './LeaveButton';
+
+const WITHDRAW_DIALOG = {
+  title: 'Withdraw your dispute?',
+  message: 'This confirms the results as they are.',
+  confirmLabel: 'Confirm results',
+};
 
 /** A button that opens the screen `routeName` for `session`. */
 function ScreenButton({ session, routeName, ...buttonProps }) {
@@ -20,14 +27,23 @@ function ScreenButton({ session, routeName, ...buttonProps }) {
   );
 }
 
+/** For a viewer who has disputed this revision, confirming withdraws the dispute. */
 function ConfirmButton({ session }) {
   const confirmResults = useConfirmResults(session.id);
+  const hasDisputed = !session.canDisputeResults;
+
+  async function submitConfirmation() {
+    if (!hasDisputed || (await requestConfirmation(WITHDRAW_DIALOG))) {
+      confirmResults.mutate(session.resultsRevision);
+    }
+  }
+
   return (
     <Button
-      variant="commit"
-      label="Confirm results"
+      variant={hasDisputed ? 'secondary' : 'commit'}
+      label={hasDisputed ? 'Withdraw dispute' : 'Confirm results'}
       isBusy={confirmResults.isPending}
-      onPress={() => confirmResults.mutate(session.resultsRevision)}
+      onPress={submitConfirmation}
       style={styles.button}
     />
   );

@@ -13,7 +13,7 @@ const CANCEL_DIALOGS_BY_SCOPE = {
 export default function SessionMenu({ session }) {
   const navigation = useNavigation();
   const cancelSession = useCancelSession(session.id);
-  const safetyActions = useSafetyActions({ targetKind: 'session', targetId: session.id });
+  const safetyActions = useSafetyActions({ targetKind: 'session', targetId: session.id, user: session.host });
   const isRepeating = hasFollowingDates(session);
   const openScreen = (routeName) => navigation.push(routeName, { sessionId: session.id });
 
@@ -28,7 +28,7 @@ export default function SessionMenu({ session }) {
     return { label, icon: 'calendar-remove', isDestructive: true, onPress: () => confirmCancellation(scope) };
   }
 
-  // The footer gives its place to the result actions, so the menu holds the buttons that they displace.
+  // Chat and Edit are listed here only while the footer shows the result actions instead.
   const actions = [
     session.canConfirmResults && {
       label: 'Chat',
@@ -51,7 +51,7 @@ export default function SessionMenu({ session }) {
     },
     session.canEdit && buildCancelAction(isRepeating ? 'Cancel this one' : 'Cancel session', 'single'),
     session.canEdit && isRepeating && buildCancelAction('Cancel this and following', 'following'),
-    ...(session.isHost ? [] : safetyActions),
+    ...safetyActions,
   ];
   return <MenuButton title={session.gameName} actions={actions} variant="overlay" />;
 }

@@ -12,7 +12,9 @@ export default function SessionPlaceRow({ session }) {
         icon="lock"
         iconColor={colors.notice}
         title={`Private place in ${session.areaName}`}
-        subtitle="The address shows once you’re going"
+        subtitle={
+          session.viewerRsvp === 'going' ? 'The address is no longer stored' : 'The address shows once you’re going'
+        }
       />
     );
   }

@@ -30,22 +30,22 @@ export async function seedLinkedSessions(scene) {
     maxSeats: 6,
   });
 
-  sessions.spiritIsland = await createDemoSession(scene, {
+  sessions.root = await createDemoSession(scene, {
     host: 'priya',
     guests: [],
-    when: { dayOffset: 8, time: '15:00' },
+    when: { dayOffset: 13, time: '15:00' },
     placeKind: 'private',
     address: '18 Fern Terrace, Camden',
     lat: 51.5421,
     lng: -0.1452,
     visibility: 'private',
-    gameName: 'Spirit Island',
+    gameName: 'Root',
     gameType: 'board',
     maxSeats: 4,
-    description: 'A rematch against Prussia, level 3.',
+    description: 'Factions drafted on the day. The cats are taken.',
   });
   await inviteToSession(context, {
-    sessionId: sessions.spiritIsland.id,
+    sessionId: sessions.root.id,
     hostId: players.priya.id,
     userIds: [players.mira.id, players.asha.id],
   });

@@ -10,16 +10,12 @@ import { requestConfirmation } from '../../state/dialogStore';
 const HEADINGS_BY_RSVP = { going: 'Going', waitlisted: 'Waitlist', invited: 'Invited' };
 
 function getRows({ attendees, hostUserId }) {
-  const guests = attendees
-    .filter(({ user }) => user.id !== hostUserId)
-    .map((attendee) => ({ ...attendee, id: attendee.user.id }));
-  return Object.entries(HEADINGS_BY_RSVP).flatMap(([rsvp, heading]) => {
-    const rows = guests.filter((guest) => guest.rsvp === rsvp);
-    return insertHeadings(rows, () => `${heading} · ${rows.length}`).map((row) => ({
-      ...row,
-      id: `${rsvp}:${row.id}`,
-    }));
-  });
+  const listGuests = (rsvp) =>
+    attendees.filter((attendee) => attendee.rsvp === rsvp && attendee.user.id !== hostUserId);
+  const guests = Object.keys(HEADINGS_BY_RSVP)
+    .flatMap(listGuests)
+    .map((guest) => ({ ...guest, id: guest.user.id }));
+  return insertHeadings(guests, ({ rsvp }) => HEADINGS_BY_RSVP[rsvp]);
 }
 
 function RemoveButton({ sessionId, attendee: { user, rsvp } }) {

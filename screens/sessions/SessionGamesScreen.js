@@ -16,8 +16,11 @@ function getRows({ items, playerCount }) {
 }
 
 function formatPlayerRange({ minPlayers, maxPlayers }) {
-  if (!minPlayers || !maxPlayers) {
-    return null;
+  if (!maxPlayers) {
+    return minPlayers && `${minPlayers}+ players`;
+  }
+  if (!minPlayers) {
+    return `Up to ${formatCount(maxPlayers, 'player')}`;
   }
   return minPlayers === maxPlayers ? formatCount(minPlayers, 'player') : `${minPlayers}–${maxPlayers} players`;
 }

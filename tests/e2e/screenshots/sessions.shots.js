@@ -2,7 +2,7 @@ import { requireSuccess } from '../../../backend/tests/support/httpClient.js';
 import { createPlayer } from '../../../backend/tests/support/players.js';
 import { buildResults } from '../../../backend/tests/support/results.js';
 import { createSessionWithGuests } from '../../../backend/tests/support/sessions.js';
-import { getVisibleText, openTab, pressButton } from '../support/actions.js';
+import { fillSessionForm, getVisibleText, openTab, pressButton } from '../support/actions.js';
 import { captureScreen, test } from './fixtures.js';
 
 const LONG_GAME_NAME = 'Twilight Imperium: Fourth Edition with Prophecy of Kings and the Codex Volumes I';
@@ -47,7 +47,8 @@ test('Plans and results', async ({ demo, openApp }) => {
   await captureAtText(page, 'Send dispute', 'results-dispute');
   await pressButton(page, 'Send dispute');
   await captureAtText(page, 'Disputed', 'results-disputed');
-  await pressButton(page, 'Confirm results');
+  await pressButton(page, 'Withdraw dispute');
+  await pressButton(page.getByRole('dialog'), 'Confirm results');
   await captureAtText(page, 'Final', 'results-final');
 });
 
@@ -58,7 +59,7 @@ test('Session Detail', async ({ demo, openApp }) => {
   await captureAtText(page, 'At the table', 'detail');
   await pressButton(page, 'Ask to join');
   await captureAtText(page, /^You asked to join/, 'detail-requested');
-  await openSession('spiritIsland');
+  await openSession('root');
   await captureAtText(page, 'Accept', 'detail-invited');
   await openSession('commander');
   await captureAtText(page, 'Leave the waitlist', 'detail-waitlisted');
@@ -85,7 +86,10 @@ test('Host Session', async ({ demo, openApp }) => {
   await pressButton(page, 'Create');
   await pressButton(page.getByRole('dialog'), 'Host a session');
   await captureAtText(page, 'What', 'host');
-  await page.getByRole('textbox', { name: 'Game', exact: true }).fill('Azul');
+  await fillSessionForm(page, { gameName: 'Azul' });
+  await pressButton(page, /^Address/);
+  await captureAtText(page, 'Confirm place', 'host-pin');
+  await pressButton(page, 'Close');
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await page.getByRole('radio', { name: 'A game store' }).click();
   await pressButton(page, /^Store:/);
