@@ -1,5 +1,6 @@
 import { startClock } from '../state/clockStore';
 import { setApiUrl } from './apiClient';
+import { persistClockOffset, restoreClockOffset } from './cache/clockOffset';
 import { startCache } from './cache/startCache';
 import { startChat } from './chat/startChat';
 import { watchConnectivity } from './connectivity';
@@ -11,7 +12,15 @@ export function startServices({ device, apiUrl, onRestored }) {
   setApiUrl(apiUrl);
   watchConnectivity(apiUrl);
   const cache = startCache();
-  const stopFunctions = [cache.stop, startClock(), startChat({ device, apiUrl }), clearOnSignOut(device.notifications)];
-  restoreCredentials(device.secureStorage).then(cache.waitUntilRestored).then(onRestored);
+  const stopFunctions = [
+    cache.stop,
+    startClock(),
+    persistClockOffset(),
+    startChat({ device, apiUrl }),
+    clearOnSignOut(device.notifications),
+  ];
+  Promise.all([restoreClockOffset(), restoreCredentials(device.secureStorage)])
+    .then(cache.waitUntilRestored)
+    .then(onRestored);
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -16,8 +16,8 @@ export default function NotificationPermissionCard() {
       <ListRow
         icon="bell-off"
         iconColor={colors.notice}
-        title="Notifications are off on this phone"
-        subtitle="Turn them on for game reminders, invites and messages. You’ll find everything in the app either way."
+        title="Notifications are off"
+        subtitle="Turn them on for game reminders, invites and messages."
       />
       <Button
         label={permission.canAskAgain ? 'Turn on notifications' : 'Open phone settings'}

@@ -40,7 +40,7 @@ export default function NotificationsScreen({ navigation }) {
           <EmptyState
             icon="bell"
             title="Nothing new yet"
-            message="Invites, reminders and results will show up here."
+            message="Invites, reminders and results appear here."
             action={{ label: 'Find a game', onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) }}
           />
         }

@@ -46,3 +46,13 @@ test('a session that is no longer available leaves the cache', async ({ backend,
 
   await expect(getVisibleText(page, 'No connection')).toBeVisible();
 });
+
+test("an offline start keeps the server's time when the device's clock differs", async ({ backend, openApp }) => {
+  const { host, path } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: host, path });
+  await getVisibleText(page, 'Starts in 3 days').waitFor();
+
+  await restartOffline(page, path);
+
+  await expect(getVisibleText(page, 'Starts in 3 days')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { connectSocket, sendMessage } from '../../backend/tests/support/chat.js';
 import { notifyPlayer } from '../../backend/tests/support/notifications.js';
 import { createPlayer } from '../../backend/tests/support/players.js';
 import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
@@ -92,4 +93,17 @@ test('joining a first session explains the permission, then schedules reminders'
   await pressButton(page.getByRole('dialog', { name: 'Want a reminder?' }), 'Turn on notifications');
 
   await waitForReminders(page, 2);
+});
+
+test('a message is not presented while its conversation is on screen', async ({ backend, openApp }) => {
+  const { host, session, guests } = await createSessionWithGuests(backend, { guestCount: 1 });
+  const { body: directChat } = await guests[0].post('/conversations', { kind: 'direct', userId: host.id });
+  const guestSocket = await connectSocket(backend, guests[0]);
+  const page = await openApp({ player: host, path: `/conversations/${session.id}` });
+  await waitForReminders(page, 2);
+
+  await sendMessage(guestSocket, session);
+  await sendMessage(guestSocket, directChat);
+
+  await expect.poll(() => listDeviceNotifications(page, 'presented')).toMatchObject([{ targetId: directChat.id }]);
 });
