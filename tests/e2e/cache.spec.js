@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { createPlayer } from '../../backend/tests/support/players.js';
 import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
 import { getVisibleText, openTab, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -55,4 +56,17 @@ test("an offline start keeps the server's time when the device's clock differs",
   await restartOffline(page, path);
 
   await expect(getVisibleText(page, 'Starts in 3 days')).toBeVisible();
+});
+
+test('cached content refreshes when the connection returns', async ({ backend, openApp }) => {
+  const { host, path } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: host, path });
+  await getVisibleText(page, 'At the table').waitFor();
+  await restartOffline(page, path);
+  await getVisibleText(page, '1 / 4 seats').waitFor();
+  await (await createPlayer(backend)).post(`${path}/join`);
+
+  await page.context().setOffline(false);
+
+  await expect(getVisibleText(page, '2 / 4 seats')).toBeVisible();
 });

@@ -9,6 +9,8 @@ export async function restartOffline(page, path = '/') {
     const body = Buffer.from(await response.arrayBuffer());
     await route.fulfill({ status: response.status, contentType: response.headers.get('content-type'), body });
   });
+  // Chromium treats a fulfilled document as public, so it needs this permission to call the backend on loopback.
+  await context.grantPermissions(['local-network-access']);
   await context.setOffline(true);
   await page.goto(process.env.PREVIEW_URL + path);
 }
