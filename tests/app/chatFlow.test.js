@@ -26,7 +26,7 @@ async function openConversation(text) {
 
   renderApp({ backend, adapters: { secureStorage } });
   await userEvent.press(await screen.findByRole('tab', { name: /Inbox/ }));
-  await pressButton(/1 unread/);
+  await pressButton(/^Test Player · 1 unread/);
   return chat;
 }
 

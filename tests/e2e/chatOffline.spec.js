@@ -88,9 +88,9 @@ test('a bio edited offline is saved after the reconnect', async ({ backend, open
 test('a handle change does not queue offline', async ({ backend, openApp }) => {
   const { page } = await openProfileFormOffline({ backend, openApp });
 
-  await page.getByLabel('Handle').fill('new_handle');
+  await page.getByRole('textbox', { name: 'Handle' }).fill('new_handle');
   await pressButton(page, 'Save');
 
   await expect(getVisibleText(page, "You're offline")).toBeVisible();
-  await expect(page.getByLabel('Handle')).toHaveValue('new_handle');
+  await expect(page.getByRole('textbox', { name: 'Handle' })).toHaveValue('new_handle');
 });
