@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCompetition, useCurrentMatches } from '../../hooks/competitions/competitionQueries';
 import useCompetitionUpdates from '../../hooks/competitions/useCompetitionUpdates';
 import { colors } from '../../styles/tokens';
-import { formatCount, joinParts } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -27,7 +27,7 @@ function ProgressCard({ competition, onOpen }) {
         title={isRunning ? formatRoundProgress(competition) : 'Check-in is open'}
         subtitle={
           isRunning
-            ? joinParts(formatOutstandingTables(competition), viewerSummary)
+            ? [formatOutstandingTables(competition), viewerSummary].filter(Boolean).join('\n')
             : formatCheckInProgress(competition)
         }
       />

@@ -32,14 +32,14 @@ function PlayerLine({ user, isViewer, wins = null, losses = null }) {
   );
 }
 
-function getTag({ playerB, winsA, winsB }, isEditable) {
+function getTag({ playerB, winsA }, isEditable) {
   if (!playerB) {
     return { label: 'Bye', color: colors.heading };
   }
   if (winsA === null) {
     return isEditable ? { label: 'Add score', color: colors.notice } : { label: 'Playing' };
   }
-  return winsA === winsB ? { label: 'Draw', color: colors.heading } : null;
+  return null;
 }
 
 function describeMatch({ tableNumber, playerA, playerB, winsA, winsB, draws }) {

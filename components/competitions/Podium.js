@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing, withOpacity } from '../../styles/tokens';
+import { formatCount } from '../../utils/text';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -16,7 +17,7 @@ function PodiumCard({ standing, isViewer }) {
     <Card
       accessible
       role="group"
-      aria-label={`${formatRank(rank)}: ${user.displayName}, ${points} points`}
+      aria-label={`${formatRank(rank)}: ${user.displayName}, ${formatCount(points, 'point')}`}
       style={[styles.card, isViewer && competitionStyles.highlighted, isWinner && styles.winner]}
     >
       {isWinner && <Icon name="crown" size={28} color={color} />}
@@ -24,11 +25,11 @@ function PodiumCard({ standing, isViewer }) {
       <Typography variant="heading" color={color}>
         {formatRank(rank)}
       </Typography>
-      <Typography variant="captionStrong" align="center" numberOfLines={2}>
+      <Typography variant="captionStrong" align="center" numberOfLines={1}>
         {isViewer ? 'You' : user.displayName}
       </Typography>
       <Typography variant="caption" color={colors.secondary}>
-        {points} pts
+        {formatCount(points, 'pt')}
       </Typography>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../styles/tokens';
-import { joinParts } from '../../utils/text';
+import { formatCount, joinParts } from '../../utils/text';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -26,10 +26,10 @@ export default function StandingRow({ standing, isViewer, onPress }) {
       </Column>
       <Column>
         <Typography variant="button" align="right">
-          {points} pts
+          {formatCount(points, 'pt')}
         </Typography>
         <Typography variant="caption" color={colors.secondary} align="right">
-          {formatTieBreaker(opponentMatchWinRate)}
+          Opp. {formatTieBreaker(opponentMatchWinRate)}
         </Typography>
       </Column>
     </Card>

@@ -11,7 +11,7 @@ const CRITERIA = [
     field: 'opponentMatchWinRate',
     format: formatTieBreaker,
     title: 'Opponents’ matches won',
-    subtitle: 'How well the opponents did, on average. A tougher draw ranks higher.',
+    subtitle: '“Opp.” in the list. Facing stronger opponents ranks you higher.',
   },
   {
     field: 'gameWinRate',
