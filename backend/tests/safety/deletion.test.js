@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sql, { raw } from 'sql-template-tag';
 import { connectSocket, getHistory, waitForEvent } from '../support/chat.js';
+import { createStartedCompetition, listStandings, playRound } from '../support/competitions.js';
 import { createHttpClient, requireSuccess } from '../support/httpClient.js';
 import { fileReport } from '../support/moderation.js';
 import { createAccount, createPlayer, createPlayers, listNotificationKinds, signInAs } from '../support/players.js';
@@ -78,6 +79,17 @@ test("leaves an opponent's stats unchanged", async () => {
   assert.equal(stats.overall.wins, 1);
   // `opponents` links to profiles, so it is the one part that omits a deleted player.
   assert.deepEqual((await players[1].get('/me/stats')).body, { ...stats, opponents: [] });
+});
+
+test("keeps a competition's standings, with the deleted player in them", async () => {
+  const competition = await createStartedCompetition(backend, 2);
+  const [winner, loser] = competition.entrants;
+  await playRound(competition, 1, [[winner, loser]]);
+
+  await deleteAccount(winner);
+
+  const [{ user, points }] = await listStandings(loser, competition.path);
+  assert.deepEqual([user.displayName, points], ['Deleted player', 3]);
 });
 
 test('erases the reason of a dispute', async () => {

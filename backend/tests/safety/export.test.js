@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createStartedCompetition, playRound } from '../support/competitions.js';
 import { requireSuccess } from '../support/httpClient.js';
 import { createAccount } from '../support/players.js';
 import { createSafetyScene } from '../support/safetyScene.js';
@@ -32,6 +33,17 @@ test("exports none of other people's messages", async () => {
   const { member, message } = await createSafetyScene(backend);
 
   assert.ok(!JSON.stringify(await exportData(member)).includes(message.text));
+});
+
+test("exports the user's own matches and placing in a competition", async () => {
+  const competition = await createStartedCompetition(backend, 4);
+  const { owner, path, entrants } = competition;
+  await playRound(competition, 1, [entrants.slice(0, 2), entrants.slice(2)]);
+  await requireSuccess(owner.post(`${path}/finish`));
+
+  const { matches, placings } = await exportData(entrants[0]);
+
+  assert.deepEqual([matches.map((match) => match.playerBId), placings[0].wins], [[entrants[1].id], 1]);
 });
 
 test('exports an account that has no profile', async () => {
