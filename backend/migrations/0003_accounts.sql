@@ -13,6 +13,8 @@ CREATE TABLE sign_in_codes (
   locked_until timestamptz
 );
 
+CREATE INDEX sign_in_codes_expiry_index ON sign_in_codes (expires_at);
+
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -22,17 +24,21 @@ CREATE TABLE devices (
 );
 
 CREATE INDEX devices_account_index ON devices (account_id);
+CREATE INDEX devices_expiry_index ON devices (expires_at);
 
 CREATE TABLE media (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   content_type text NOT NULL,
   data bytea NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- When the purge job last found the image attached, which keeps it from reading every image on every run.
+  checked_at timestamptz
 );
 
 ALTER TABLE media ALTER COLUMN data SET STORAGE EXTERNAL;
 CREATE INDEX media_owner_index ON media (owner_id);
+CREATE INDEX media_check_index ON media (coalesce(checked_at, created_at));
 
 -- id equals the account's id. There is no foreign key, because an emptied row outlives its account in past results.
 CREATE TABLE users (

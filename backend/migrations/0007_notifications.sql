@@ -18,3 +18,4 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_age_index ON notifications (created_at);
