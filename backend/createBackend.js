@@ -4,18 +4,19 @@ import { createServer } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import cron from 'node-cron';
 import { createChannelListener } from './adapters/channelListener.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
-import { runScheduledJobs } from './jobs/runScheduledJobs.js';
+import { createJobScheduler } from './jobs/createJobScheduler.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
 import { createApiRouter } from './routes/index.js';
 import { handleModerationNotification } from './services/moderation.js';
 import { addSocketHandlers } from './sockets/addSocketHandlers.js';
 import { createRealtime } from './sockets/createRealtime.js';
 import { createSocketServer } from './sockets/createSocketServer.js';
+import { watchRelayReconnects } from './sockets/watchRelayReconnects.js';
 
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 50;
 
 /** Any database role can LISTEN on a channel whose name it knows, and the socket relay carries message text. */
 function deriveRelayChannelPrefix({ secretKey }) {
@@ -60,19 +61,30 @@ export function createBackend({ config, database, logger, clock, mailer, createP
     rateLimiter: createRateLimiter({ config, database }),
   };
   const httpServer = createServer(createExpressApp(context, extraRouter));
-  addSocketHandlers(socketServer, context);
+  const { waitForPendingEvents } = addSocketHandlers(socketServer, context);
   socketServer.attach(httpServer);
-  const jobTask = cron.createTask('* * * * *', () => runScheduledJobs(context), { noOverlap: true });
+  watchRelayReconnects(database.relayPool, realtime.forceReconnect);
+  const jobScheduler = createJobScheduler(context);
   const moderationListener = createChannelListener({
     databaseUrl: config.databaseUrl,
     channel: 'moderation',
     logger,
     onNotification: (payload) => handleModerationNotification(context, payload),
+    onReconnect: realtime.forceReconnect,
   });
+
+  async function closeServers() {
+    // `httpServer.close` leaves a keep-alive connection open when it has a request in progress.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CLOSE_INTERVAL_MS);
+    // This closes httpServer too.
+    await socketServer.close();
+    clearInterval(idleTimer);
+    await waitForPendingEvents();
+  }
 
   return {
     context,
-    startJobs: () => jobTask.start(),
+    startJobs: jobScheduler.start,
 
     /** Resolves to the bound port. */
     async listen() {
@@ -81,12 +93,9 @@ export function createBackend({ config, database, logger, clock, mailer, createP
       return httpServer.address().port;
     },
 
-    /** Stops accepting work and waits for the requests in progress. */
+    /** Stops accepting work and waits for the requests, socket events and jobs in progress. */
     async close() {
-      await jobTask.destroy();
-      await moderationListener.close();
-      // This closes httpServer too.
-      await socketServer.close();
+      await Promise.all([closeServers(), jobScheduler.stop(), moderationListener.close()]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
@@ -5,6 +6,14 @@ const POOL_SIZE = 10;
 
 // One connection listens. The other publishes, and being the only one keeps a process's relays in order.
 const RELAY_POOL_SIZE = 2;
+const RELAY_QUEUE_POLL_INTERVAL_MS = 10;
+
+/** For every connection. In a pool, the timeout also covers the wait for a free connection. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 // Counts and sequences stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -30,8 +39,17 @@ function createQueryMethods(client) {
   };
 }
 
-function createPool({ databaseUrl, logger, max }) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max, options: '-c jit=off -c TimeZone=UTC' });
+function createPool({ databaseUrl, logger, queryTimeoutMs, max }) {
+  const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
+    connectionString: databaseUrl,
+    max,
+    options: '-c jit=off -c TimeZone=UTC',
+    // query_timeout is enforced here and covers a silent server. The other two free the locks of a silent client.
+    query_timeout: queryTimeoutMs,
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  });
   // An 'error' event without a listener ends the process. The client's listener logs it, idle or checked out.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (error) => logger.warn(error, 'Database connection lost')));
@@ -46,13 +64,24 @@ function releaseEndedClients(pool) {
   pool.on('connect', (client) => client.once('end', () => acquiredClients.has(client) && client.release(true)));
 }
 
-/** `relayPool` is for the Socket.IO adapter alone, so that its LISTEN and NOTIFY calls never delay a request. */
-export function createDatabase({ databaseUrl, logger }) {
-  const pool = createPool({ databaseUrl, logger, max: POOL_SIZE });
-  const relayPool = createPool({ databaseUrl, logger, max: RELAY_POOL_SIZE });
+/**
+ * `relayPool` is for the Socket.IO adapter alone, so that its LISTEN and NOTIFY calls never delay a request.
+ * Without `queryTimeoutMs`, a statement may take any time.
+ */
+export function createDatabase({ databaseUrl, logger, queryTimeoutMs }) {
+  const pool = createPool({ databaseUrl, logger, queryTimeoutMs, max: POOL_SIZE });
+  const relayPool = createPool({ databaseUrl, logger, queryTimeoutMs, max: RELAY_POOL_SIZE });
   releaseEndedClients(relayPool);
 
-  const close = () => Promise.all([pool.end(), relayPool.end()]);
+  async function close() {
+    await pool.end();
+    // `end` discards queued calls, and these relay committed writes.
+    while (relayPool.waitingCount > 0) {
+      await setTimeout(RELAY_QUEUE_POLL_INTERVAL_MS);
+    }
+    await relayPool.end();
+  }
+
   return { ...createQueryMethods(pool), pool, relayPool, logger, close };
 }
 
@@ -64,6 +93,7 @@ export async function runInTransaction(database, callback) {
   const client = await database.pool.connect();
   const commitListeners = [];
   let result;
+  let rollbackError;
   try {
     await client.query('BEGIN');
     result = await callback({
@@ -72,10 +102,11 @@ export async function runInTransaction(database, callback) {
     });
     await client.query('COMMIT');
   } catch (error) {
-    await client.query('ROLLBACK');
+    await client.query('ROLLBACK').catch((failure) => (rollbackError = failure));
     throw error;
   } finally {
-    client.release();
+    // Given an error, the pool closes the connection instead of reusing it with an open transaction.
+    client.release(rollbackError);
   }
 
   for (const listener of commitListeners) {

@@ -26,7 +26,7 @@ async function handleEvent(context, socket, { definition, payload }) {
   }
 }
 
-function handleConnection(context, socket) {
+function handleConnection(context, socket, pendingEvents) {
   const { userId, deviceId, tokenExpiresAt } = socket.data;
   socket.join([getUserRoom(userId), getDeviceRoom(deviceId)]);
 
@@ -43,7 +43,10 @@ function handleConnection(context, socket) {
         if (socket.disconnected) {
           return;
         }
-        const ack = await handleEvent(context, socket, { definition, payload: eventArguments[0] });
+        const pendingEvent = handleEvent(context, socket, { definition, payload: eventArguments[0] });
+        pendingEvents.add(pendingEvent);
+        const ack = await pendingEvent;
+        pendingEvents.delete(pendingEvent);
         sendAck?.(ack);
         if (ack.error === 'token_expired') {
           socket.disconnect(true);
@@ -53,7 +56,9 @@ function handleConnection(context, socket) {
   }
 }
 
+/** Returns `waitForPendingEvents()`, which resolves once the handlers in progress have finished. */
 export function addSocketHandlers(socketServer, context) {
+  const pendingEvents = new Set();
   socketServer.use(async (socket, next) => {
     try {
       socket.data = await authenticateSocket(context, socket);
@@ -63,5 +68,6 @@ export function addSocketHandlers(socketServer, context) {
       next(Object.assign(new Error(body.message), { data: body }));
     }
   });
-  socketServer.on('connection', (socket) => handleConnection(context, socket));
+  socketServer.on('connection', (socket) => handleConnection(context, socket, pendingEvents));
+  return { waitForPendingEvents: () => Promise.all(pendingEvents) };
 }

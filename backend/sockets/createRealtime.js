@@ -43,6 +43,8 @@ export function createRealtime(socketServer) {
     emitToChannel: (channel, event, payload) => emitToRooms([channel], event, payload),
     /** Applies to the device's connections to this process, until they close. */
     subscribeDevice: (deviceId, channel) => socketServer.local.in(getDeviceRoom(deviceId)).socketsJoin(channel),
+    /** Closes this process's transports. Each client reconnects, authenticates again and fetches what it missed. */
+    forceReconnect: () => socketServer.sockets.sockets.forEach((socket) => socket.conn.close()),
     disconnectUser: (userId) => disconnectRoom(getUserRoom(userId)),
     disconnectDevice: (deviceId) => disconnectRoom(getDeviceRoom(deviceId)),
   };

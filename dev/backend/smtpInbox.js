@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A loopback SMTP server that keeps what the real mailer sends. */
-export async function startSmtpInbox({ onMail }) {
+export async function startSmtpInbox({ onMail, port = 0 }) {
   const mails = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -19,7 +19,7 @@ export async function startSmtpInbox({ onMail }) {
       }, callback);
     },
   });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(smtpServer.listen(port, '127.0.0.1'), 'listening');
 
   return {
     url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
