@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCurrentMatches } from '../../hooks/competitions/competitionQueries';
 import usePendingResults from '../../hooks/results/usePendingResults';
 import useSchedule from '../../hooks/schedule/useSchedule';
 import useNow from '../../hooks/useNow';
@@ -26,9 +27,10 @@ function getHeading(listing, index, now) {
 
 function PendingActions({ sessions }) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasMatches = useCurrentMatches().data?.items.length > 0;
   const shownSessions = isExpanded ? sessions : sessions.slice(0, COLLAPSED_PENDING_COUNT);
   return (
-    <Column gap="sm" style={sessions.length > 0 && styles.pendingActions}>
+    <Column gap="sm" style={(hasMatches || sessions.length > 0) && styles.pendingActions}>
       <CurrentMatchCards />
       {shownSessions.map((session) => (
         <PendingResultCard key={session.id} session={session} />

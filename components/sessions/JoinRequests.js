@@ -1,9 +1,7 @@
 import { useApproveAttendee, useRemoveAttendee } from '../../hooks/sessions/sessionMutations';
-import { colors } from '../../styles/tokens';
+import JoinRequestRow from '../listings/JoinRequestRow';
 import Card from '../ui/Card';
-import IconButton from '../ui/IconButton';
 import Section from '../ui/Section';
-import UserRow from '../ui/UserRow';
 
 /** The host's queue of players who asked to join. */
 export default function JoinRequests({ session }) {
@@ -18,25 +16,11 @@ export default function JoinRequests({ session }) {
     <Section title={`Asking to join · ${users.length}`}>
       <Card>
         {users.map((user) => (
-          <UserRow
+          <JoinRequestRow
             key={user.id}
             user={user}
-            actions={
-              <>
-                <IconButton
-                  icon="close"
-                  label={`Decline ${user.displayName}`}
-                  color={colors.muted}
-                  onPress={() => removeAttendee.mutate(user.id)}
-                />
-                <IconButton
-                  icon="check"
-                  label={`Approve ${user.displayName}`}
-                  variant="primary"
-                  onPress={() => approveAttendee.mutate(user.id)}
-                />
-              </>
-            }
+            onApprove={() => approveAttendee.mutate(user.id)}
+            onDecline={() => removeAttendee.mutate(user.id)}
           />
         ))}
       </Card>
