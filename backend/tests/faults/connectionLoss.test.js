@@ -15,6 +15,8 @@ import { createHttpClient } from '../support/httpClient.js';
 import { callProcedure } from '../support/moderation.js';
 import { createPlayer } from '../support/players.js';
 
+const ACK_TIMEOUT_MS = 3000;
+
 const deployment = await useDeployment();
 const { startServer, lockRow, waitForBlockedQueries, waitForListeners, terminateConnections } = deployment;
 
@@ -55,8 +57,8 @@ test('stores each message once when every connection ends during a send', async 
   // The server closes its sockets as its listeners reconnect, so the client retries as the app's outbox does.
   const resendAndReadHistory = async () => {
     const socket = await connectSocket(server, sender);
-    await sendMessage(socket, conversation, interruptedMessage);
-    return (await getHistory(socket, conversation)).items;
+    await sendMessage(socket.timeout(ACK_TIMEOUT_MS), conversation, interruptedMessage);
+    return (await getHistory(socket.timeout(ACK_TIMEOUT_MS), conversation)).items;
   };
   let messages;
   await waitUntil(async () => (messages = await resendAndReadHistory().catch(() => null)));

@@ -91,10 +91,13 @@ export async function useDeployment() {
       return waitUntil(async () => (await database.execute(selectListeners)) === 2 * serverCount);
     },
 
-    /** `queryPattern` is a LIKE pattern for a connection's latest statement. */
-    terminateConnections(queryPattern = '%') {
-      return database.execute(sql`
-        SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE ${isServerConnection} AND query LIKE ${queryPattern}`);
+    /** Resolves once they have ended. `queryPattern` is a LIKE pattern for a connection's latest statement. */
+    async terminateConnections(queryPattern = '%') {
+      const rows = await database.queryRows(sql`
+        SELECT pid, pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE ${isServerConnection} AND query LIKE ${queryPattern}`);
+      const selectRemaining = sql`SELECT FROM pg_stat_activity WHERE pid = ANY (${rows.map((row) => row.pid)})`;
+      await waitUntil(async () => (await database.execute(selectRemaining)) === 0);
     },
   };
 }
