@@ -53,3 +53,10 @@ export function requireAvailable(entity) {
   }
   return entity;
 }
+
+/** For guards that return their refusal, or null, so that a response's `can…` fields can use them too. */
+export function throwIfRefused(refusal) {
+  if (refusal) {
+    throw refusal;
+  }
+}

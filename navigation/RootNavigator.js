@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import QueryBoundary from '../components/ui/QueryBoundary';
 import Wordmark from '../components/auth/Wordmark';
 import useOwnProfile from '../hooks/profile/useOwnProfile';
+import useViewerId from '../hooks/useViewerId';
 import SuspendedScreen from '../screens/settings/SuspendedScreen';
-import { useAuthStore } from '../state/authStore';
 import { holdIncomingLinks, navigationRef } from './linking';
 import MainNavigator from './MainNavigator';
 import { PROFILE_SETUP_ROUTES, SIGN_IN_ROUTES, STORE_SETUP_ROUTES } from './routes/auth';
@@ -45,7 +45,7 @@ function SignedInNavigator() {
 }
 
 export default function RootNavigator() {
-  const accountId = useAuthStore((state) => state.credentials?.accountId);
+  const accountId = useViewerId();
   useEffect(holdIncomingLinks, []);
   return accountId ? <SignedInNavigator key={accountId} /> : <StackNavigator routes={SIGN_IN_ROUTES} />;
 }

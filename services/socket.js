@@ -23,6 +23,14 @@ export function subscribeToSocketEvent(name, listener) {
   return () => subscriptions.delete(subscription);
 }
 
+/** Subscribes each listener to the event that is its key. Returns a function that unsubscribes them all. */
+export function subscribeToSocketEvents(listenersByEvent) {
+  const unsubscribeFunctions = Object.entries(listenersByEvent).map(([name, listener]) =>
+    subscribeToSocketEvent(name, listener),
+  );
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
 function dispatchEvent(name, payload) {
   [...subscriptions].filter((subscription) => subscription.name === name).forEach(({ listener }) => listener(payload));
 }

@@ -22,3 +22,14 @@ export function getFirstName(displayName) {
 export function getOptionLabel(options, value) {
   return options.find((option) => option.value === value).label;
 }
+
+/** "2–4 players", or a falsy value when neither count is known. */
+export function formatPlayerRange({ minPlayers, maxPlayers }) {
+  if (!maxPlayers) {
+    return minPlayers && `${minPlayers}+ players`;
+  }
+  if (!minPlayers) {
+    return `Up to ${formatCount(maxPlayers, 'player')}`;
+  }
+  return minPlayers === maxPlayers ? formatCount(maxPlayers, 'player') : `${minPlayers}–${maxPlayers} players`;
+}

@@ -42,6 +42,10 @@ CREATE TABLE attendances (
   PRIMARY KEY (session_id, user_id)
 );
 
+-- An index on user_id always ends in the other key column. The planner may choose it for a lookup of one row, which
+-- would otherwise read all of a heavy user's rows.
+CREATE INDEX attendances_user_index ON attendances (user_id, session_id);
+
 -- Offsets are reused, because the mean of several random offsets would reveal the true point.
 CREATE TABLE private_place_pins (
   host_id uuid NOT NULL REFERENCES users,

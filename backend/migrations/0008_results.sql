@@ -37,4 +37,4 @@ CREATE TABLE plays (
 
 ALTER TABLE attendances ADD COLUMN is_final boolean NOT NULL DEFAULT false;
 
-CREATE INDEX attendances_user_index ON attendances (user_id, is_final);
+CREATE INDEX attendances_open_index ON attendances (user_id, session_id) WHERE NOT is_final;

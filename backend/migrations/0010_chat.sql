@@ -21,7 +21,7 @@ CREATE TABLE conversation_members (
   PRIMARY KEY (conversation_id, user_id)
 );
 
-CREATE INDEX conversation_members_user_index ON conversation_members (user_id);
+CREATE INDEX conversation_members_user_index ON conversation_members (user_id, conversation_id);
 
 CREATE TABLE messages (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -26,7 +26,7 @@ CREATE TABLE store_follows (
   PRIMARY KEY (store_id, user_id)
 );
 
-CREATE INDEX store_follows_user_index ON store_follows (user_id);
+CREATE INDEX store_follows_user_index ON store_follows (user_id, store_id);
 
 ALTER TABLE sessions ADD COLUMN store_id uuid REFERENCES stores ON DELETE SET NULL;
 CREATE INDEX sessions_store_index ON sessions (store_id, start_at) WHERE store_id IS NOT NULL;

@@ -34,7 +34,7 @@ CREATE TABLE memberships (
   PRIMARY KEY (group_id, user_id)
 );
 
-CREATE INDEX memberships_user_index ON memberships (user_id, state);
+CREATE INDEX memberships_user_index ON memberships (user_id, group_id);
 
 ALTER TABLE sessions ADD COLUMN group_id uuid REFERENCES groups ON DELETE SET NULL;
 CREATE INDEX sessions_group_index ON sessions (group_id, start_at) WHERE group_id IS NOT NULL;

@@ -49,4 +49,4 @@ CREATE TABLE registrations (
   PRIMARY KEY (event_id, user_id)
 );
 
-CREATE INDEX registrations_user_index ON registrations (user_id, state);
+CREATE INDEX registrations_user_index ON registrations (user_id, event_id);

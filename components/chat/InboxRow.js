@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import useNow from '../../hooks/useNow';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../../hooks/useViewerId';
 import { useDraft } from '../../state/draftStore';
 import { useOutboxStore } from '../../state/outboxStore';
 import { colors, spacing } from '../../styles/tokens';
@@ -18,7 +18,7 @@ import ConversationPicture from './ConversationPicture';
 
 /** An unsent message outranks a draft, which outranks the last message. */
 function usePreview(conversation) {
-  const accountId = useAuthStore((state) => state.credentials?.accountId);
+  const accountId = useViewerId();
   const draft = useDraft(conversation.id);
   const unsentEntry = useOutboxStore((state) => state.entries.findLast((entry) => entry.queueKey === conversation.id));
 

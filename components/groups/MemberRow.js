@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../../hooks/useViewerId';
 import { joinParts } from '../../utils/text';
 import Tag from '../ui/Tag';
 import UserRow from '../ui/UserRow';
@@ -7,7 +7,7 @@ import MemberMenu from './MemberMenu';
 
 export default function MemberRow({ group, member }) {
   const { user, joinedAt } = member;
-  const isViewer = useAuthStore((state) => state.credentials?.accountId === user.id);
+  const isViewer = useViewerId() === user.id;
 
   return (
     <UserRow

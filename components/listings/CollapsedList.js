@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import Button from '../ui/Button';
 
-const COLLAPSED_ITEM_COUNT = 4;
-
-/** The first few `items` of a detail screen's section, and a button that shows the rest. */
-export default function CollapsedList({ items, renderItem }) {
+/** The first few `items` of a section, and a button that shows the rest. */
+export default function CollapsedList({ items, renderItem, collapsedCount = 4 }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  const shownItems = isExpanded ? items : items.slice(0, collapsedCount);
   return (
     <>
       {shownItems.map(renderItem)}

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useNow from '../../hooks/useNow';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../../hooks/useViewerId';
 import { colors } from '../../styles/tokens';
-import Button from '../ui/Button';
+import CollapsedList from '../listings/CollapsedList';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
@@ -46,15 +45,13 @@ function getConfirmationText({ isOutstanding, confirmed }) {
 /** Saved results, with the deadline and who is yet to confirm. */
 export default function ResultsCard({ session }) {
   const now = useNow();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const viewerId = useAuthStore((state) => state.credentials?.accountId);
+  const viewerId = useViewerId();
   const isViewer = ({ user }) => user.id === viewerId;
   // The viewer's row comes first, so that collapsing never hides the result that they confirm.
   const attendees = [
     ...session.attendees.filter(isViewer),
     ...session.attendees.filter((attendee) => !isViewer(attendee)).sort(compareByResult),
   ];
-  const shownAttendees = isExpanded ? attendees : attendees.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <Card>
@@ -70,18 +67,19 @@ export default function ResultsCard({ session }) {
         </Typography>
       </Column>
       <DisputeList disputes={session.disputes} />
-      {shownAttendees.map((attendee) => (
-        <UserRow
-          key={attendee.user.id}
-          user={attendee.user}
-          title={formatAttendeeName(attendee.user, isViewer(attendee))}
-          subtitle={getConfirmationText(attendee)}
-          trailing={<Tag {...RESULT_TAGS[attendee.result ?? 'noShow']} />}
-        />
-      ))}
-      {shownAttendees.length < attendees.length && (
-        <Button variant="link" label={`Show all ${attendees.length}`} onPress={() => setIsExpanded(true)} />
-      )}
+      <CollapsedList
+        items={attendees}
+        collapsedCount={COLLAPSED_ROW_COUNT}
+        renderItem={(attendee) => (
+          <UserRow
+            key={attendee.user.id}
+            user={attendee.user}
+            title={formatAttendeeName(attendee.user, isViewer(attendee))}
+            subtitle={getConfirmationText(attendee)}
+            trailing={<Tag {...RESULT_TAGS[attendee.result ?? 'noShow']} />}
+          />
+        )}
+      />
     </Card>
   );
 }

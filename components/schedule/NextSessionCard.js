@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import useNow from '../../hooks/useNow';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../../hooks/useViewerId';
 import { colors, spacing, withOpacity } from '../../styles/tokens';
 import { joinParts } from '../../utils/text';
 import { formatStart } from '../../utils/timeFormats';
@@ -20,7 +20,7 @@ const COVER_FADE = [withOpacity(colors.page, 0), withOpacity(colors.page, 0.6)];
 export default function NextSessionCard({ session }) {
   const navigation = useNavigation();
   const now = useNow();
-  const viewerId = useAuthStore((state) => state.credentials?.accountId);
+  const viewerId = useViewerId();
 
   return (
     <Card onPress={() => navigation.push('SessionDetail', { sessionId: session.id })} style={styles.card}>

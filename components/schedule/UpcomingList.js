@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentMatches } from '../../hooks/competitions/competitionQueries';
 import usePendingResults from '../../hooks/results/usePendingResults';
@@ -8,8 +7,8 @@ import useNow from '../../hooks/useNow';
 import { spacing } from '../../styles/tokens';
 import { countDaysUntilStart } from '../../utils/timeFormats';
 import CurrentMatchCards from '../competitions/CurrentMatchCards';
+import CollapsedList from '../listings/CollapsedList';
 import PendingResultCard from '../results/PendingResultCard';
-import Button from '../ui/Button';
 import Column from '../ui/Column';
 import EmptyState from '../ui/EmptyState';
 import QueryList, { insertHeadings } from '../ui/QueryList';
@@ -26,18 +25,15 @@ function getHeading(listing, index, now) {
 }
 
 function PendingActions({ sessions }) {
-  const [isExpanded, setIsExpanded] = useState(false);
   const hasMatches = useCurrentMatches().data?.items.length > 0;
-  const shownSessions = isExpanded ? sessions : sessions.slice(0, COLLAPSED_PENDING_COUNT);
   return (
     <Column gap="sm" style={(hasMatches || sessions.length > 0) && styles.pendingActions}>
       <CurrentMatchCards />
-      {shownSessions.map((session) => (
-        <PendingResultCard key={session.id} session={session} />
-      ))}
-      {shownSessions.length < sessions.length && (
-        <Button variant="link" label={`Show all ${sessions.length}`} onPress={() => setIsExpanded(true)} />
-      )}
+      <CollapsedList
+        items={sessions}
+        collapsedCount={COLLAPSED_PENDING_COUNT}
+        renderItem={(session) => <PendingResultCard key={session.id} session={session} />}
+      />
     </Column>
   );
 }

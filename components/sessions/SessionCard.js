@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import useNow from '../../hooks/useNow';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../../hooks/useViewerId';
 import { gameTypeColors } from '../../styles/tokens';
 import { formatDistance } from '../../utils/text';
 import { formatStart } from '../../utils/timeFormats';
@@ -13,7 +13,7 @@ import { getSessionTag, getShortPlaceName } from './sessionLabels';
 function SessionCard({ session }) {
   const navigation = useNavigation();
   const now = useNow();
-  const viewerId = useAuthStore((state) => state.credentials?.accountId);
+  const viewerId = useViewerId();
   const isApproximate = session.placeKind === 'private';
 
   return (

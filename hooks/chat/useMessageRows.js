@@ -2,15 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchOlderMessages, getMessagesQueryOptions, trimMessages } from '../../services/chat/messageCache';
-import { useAuthStore } from '../../state/authStore';
 import { useOutboxStore } from '../../state/outboxStore';
 import { buildMessageRows } from '../../utils/messageRows';
+import useViewerId from '../useViewerId';
 import useMarkRead from './useMarkRead';
 
 /** The rows of the conversation on screen, which it marks as read. `olderMessages.mutate()` prepends a page. */
 export default function useMessageRows(conversation) {
   const { id, lastMessage, readPositions } = conversation;
-  const accountId = useAuthStore((state) => state.credentials?.accountId);
+  const accountId = useViewerId();
   const entries = useOutboxStore(useShallow((state) => state.entries.filter((entry) => entry.queueKey === id)));
   const messagesQuery = useQuery(getMessagesQueryOptions(id));
   const olderMessages = useMutation({

@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import * as eventsApi from '../../services/api/events';
 import { showToast } from '../../state/toastStore';
+import useClientId from '../useClientId';
 import useDetailMutation from '../useDetailMutation';
 import { getEventKey } from './useEvent';
 
@@ -13,9 +12,8 @@ function announceRegistration({ viewerRegistration }) {
   showToast(viewerRegistration === 'waitlisted' ? 'We’ll tell you if you get in' : 'You’re in. See you there!');
 }
 
-/** The `clientId` lasts as long as the form, which makes a retry idempotent. */
 export function useCreateEvent() {
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   return useEventMutation((fields) => eventsApi.createEvent({ ...fields, clientId }));
 }
 

@@ -1,30 +1,17 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { useDevice } from '../../context/DeviceContext';
+import { useMutation } from '@tanstack/react-query';
 import * as groupsApi from '../../services/api/groups';
 import { showToast } from '../../state/toastStore';
+import useClientId from '../useClientId';
+import useDetailMutation from '../useDetailMutation';
 import { getGroupKey } from './useGroup';
 
-/** A mutation whose `mutationFn` resolves to a group's detail, which then shows without a refetch. */
 function useGroupMutation(mutationFn, getToastMessage) {
-  const queryClient = useQueryClient();
-  const { haptics } = useDevice();
-  return useMutation({
-    mutationFn,
-    onSuccess(group) {
-      queryClient.setQueryData(getGroupKey(group.id), group);
-      haptics.playCommit();
-      if (getToastMessage) {
-        showToast(getToastMessage(group));
-      }
-    },
-  });
+  const onSuccess = getToastMessage && ((group) => showToast(getToastMessage(group)));
+  return useDetailMutation({ getKey: getGroupKey, mutationFn, onSuccess });
 }
 
-/** One `clientId` for the life of the form, so that a retry after a lost response creates no second group. */
 export function useCreateGroup() {
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   return useGroupMutation((fields) => groupsApi.createGroup({ ...fields, clientId }));
 }
 

@@ -5,7 +5,7 @@ import { isConversationOnScreen } from '../../navigation/notificationTargets';
 import { getCredentials } from '../../services/credentials';
 import { syncNotifications } from '../../services/notifications/syncNotifications';
 import { refreshScreens } from '../../services/queryClient';
-import { subscribeToSocketEvent } from '../../services/socket';
+import { subscribeToSocketEvents } from '../../services/socket';
 import { NOTIFICATIONS_KEY } from './notificationQueries';
 
 /**
@@ -39,10 +39,7 @@ export default function useNotificationSync() {
         return result.data?.itemCount > 0 ? refreshScreens() : refreshNotifications();
       },
     };
-    const unsubscribeFunctions = Object.entries(listenersByEvent).map(([event, listener]) =>
-      subscribeToSocketEvent(event, listener),
-    );
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    return subscribeToSocketEvents(listenersByEvent);
   }, [queryClient, refetch]);
 
   return { hasReminders: data.reminderCount > 0 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAuthStore } from '../../state/authStore';
+import useViewerId from '../useViewerId';
 import useBlockUser from './useBlockUser';
 
 // These screens would show "Not available" once their user is blocked.
@@ -11,7 +11,7 @@ const USER_SCREEN_NAMES = ['UserProfile', 'Conversation'];
  */
 export default function useSafetyActions({ targetKind, targetId, user }) {
   const navigation = useNavigation();
-  const viewerId = useAuthStore((state) => state.credentials?.accountId);
+  const viewerId = useViewerId();
   const confirmBlock = useBlockUser({
     onBlocked() {
       if (USER_SCREEN_NAMES.includes(navigation.getState().routes.at(-1).name) && navigation.canGoBack()) {

@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import * as sessionsApi from '../../services/api/sessions';
 import { showToast } from '../../state/toastStore';
+import useClientId from '../useClientId';
 import useSessionMutation from './useSessionMutation';
 
 const JOIN_MESSAGES_BY_RSVP = {
@@ -14,9 +13,8 @@ function announceJoin({ viewerRsvp }) {
   showToast(JOIN_MESSAGES_BY_RSVP[viewerRsvp]);
 }
 
-/** One `clientId` for the life of the form, so that a retry after a lost response creates no second session. */
 export function useCreateSession() {
-  const [clientId] = useState(randomUUID);
+  const clientId = useClientId();
   return useSessionMutation(async ({ invitesGroup, ...fields }) => {
     const session = await sessionsApi.createSession({ ...fields, clientId });
     return invitesGroup && session.canInviteGroup

@@ -5,7 +5,7 @@ import GameCover from '../../components/ui/GameCover';
 import ListRow from '../../components/ui/ListRow';
 import QueryList, { insertHeadings } from '../../components/ui/QueryList';
 import useSessionGames from '../../hooks/sessions/useSessionGames';
-import { formatCount, getFirstName, joinParts } from '../../utils/text';
+import { formatCount, formatPlayerRange, getFirstName, joinParts } from '../../utils/text';
 
 const MAX_NAMED_OWNER_COUNT = 3;
 
@@ -13,16 +13,6 @@ function getRows({ items, playerCount }) {
   const headingsByRank = [`Good for ${formatCount(playerCount, 'player')}`, 'Check the box', 'For another table size'];
   const games = items.map((game) => ({ ...game, id: game.nameKey }));
   return insertHeadings(games, (game) => headingsByRank[game.rank]);
-}
-
-function formatPlayerRange({ minPlayers, maxPlayers }) {
-  if (!maxPlayers) {
-    return minPlayers && `${minPlayers}+ players`;
-  }
-  if (!minPlayers) {
-    return `Up to ${formatCount(maxPlayers, 'player')}`;
-  }
-  return minPlayers === maxPlayers ? formatCount(minPlayers, 'player') : `${minPlayers}–${maxPlayers} players`;
 }
 
 function GameRow({ game }) {

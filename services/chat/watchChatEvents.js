@@ -1,5 +1,5 @@
 import { queryClient } from '../queryClient';
-import { emitSocketEvent, subscribeToSocketEvent } from '../socket';
+import { emitSocketEvent, subscribeToSocketEvents } from '../socket';
 import { storeMessage } from './messageCache';
 import { CHAT_KEYS, getConversationKey, INBOX_KEY } from './queryKeys';
 
@@ -59,12 +59,10 @@ export function watchChatEvents(accountId) {
       scheduleInboxRefresh();
     },
   };
-  const unsubscribeFunctions = Object.entries(listenersByEvent).map(([name, listener]) =>
-    subscribeToSocketEvent(name, listener),
-  );
+  const unsubscribe = subscribeToSocketEvents(listenersByEvent);
 
   return () => {
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     clearTimeout(inboxTimeoutId);
   };
 }

@@ -7,7 +7,7 @@ import { uploadImage } from '../api/media';
 import { api } from '../apiClient';
 import { storeMessage } from '../chat/messageCache';
 import { RefusalError } from '../errors';
-import { queryClient } from '../queryClient';
+import { refreshScreens } from '../queryClient';
 import { subscribeToSocketEvent } from '../socket';
 
 const RETRIED_REFUSAL_CODES = ['token_expired', 'rate_limited'];
@@ -50,7 +50,7 @@ export function createProcessor({ device, discardEntries }) {
     await discardEntries(matchEntry(entry));
     // An earlier refetch would hide the changes that are still queued.
     if (entry.kind === 'request' && !listEntries().some(matchSendable(entry.queueKey))) {
-      queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isIndependent });
+      refreshScreens();
     }
   }
 

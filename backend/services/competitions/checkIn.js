@@ -1,8 +1,8 @@
 import { MAX_PLAYER_COUNT } from '@tablemoot/schemas/competitions';
-import { ConflictError, requireAvailable } from '../../errors.js';
+import { ConflictError, requireAvailable, throwIfRefused } from '../../errors.js';
 import { ENTRY_STATES, findRegistrationState, updateRegistrationState } from '../../models/registrations.js';
 import { listPlayerIds } from './competitionState.js';
-import { changeCompetition, findChangeRefusal, throwIfRefused } from './guards.js';
+import { changeCompetition, findChangeRefusal } from './guards.js';
 
 /** `state` is 'checkedIn', 'dropped', or 'registered' to undo a check-in. */
 export function setPlayerState(context, { eventId, organiserId, userId, state }) {

@@ -9,12 +9,6 @@ import { hasResult } from './standings.js';
 
 // Each `find…Refusal` returns the error that forbids an action, or null. The `can…` fields use the same functions.
 
-export function throwIfRefused(refusal) {
-  if (refusal) {
-    throw refusal;
-  }
-}
-
 /** The event's end time is no reason: a competition that overruns stays open until it is finished. */
 export function findChangeRefusal({ event, isFinished }) {
   if (isFinished) {

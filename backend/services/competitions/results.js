@@ -1,8 +1,8 @@
-import { ConflictError, requireAvailable } from '../../errors.js';
+import { ConflictError, requireAvailable, throwIfRefused } from '../../errors.js';
 import { updateMatchResult } from '../../models/matches.js';
 import { insertPlacings } from '../../models/placings.js';
 import { notifyAboutEvent } from '../events/notifications.js';
-import { changeCompetition, findChangeRefusal, findFinishRefusal, throwIfRefused } from './guards.js';
+import { changeCompetition, findChangeRefusal, findFinishRefusal } from './guards.js';
 import { isBye } from './standings.js';
 import { buildMatch, buildOverview, buildStandings } from './views.js';
 

@@ -1,4 +1,4 @@
-import { ConflictError, ValidationError } from '../../errors.js';
+import { ConflictError, throwIfRefused, ValidationError } from '../../errors.js';
 import {
   deletePairingNotifications,
   deleteRound,
@@ -7,7 +7,7 @@ import {
 } from '../../models/matches.js';
 import { deliverNotifications } from '../notifications/deliverNotifications.js';
 import { listPlayerIds, loadCompetition } from './competitionState.js';
-import { changeCompetition, findNextRoundRefusal, findRoundEditRefusal, throwIfRefused } from './guards.js';
+import { changeCompetition, findNextRoundRefusal, findRoundEditRefusal } from './guards.js';
 import { computePairings } from './pairing.js';
 import { computeStandings, isBye } from './standings.js';
 import { buildRound } from './views.js';
