@@ -65,7 +65,7 @@ test('Session Detail', async ({ demo, openApp }) => {
   await captureAtText(page, 'Leave the waitlist', 'detail-waitlisted');
 
   await openSession('gloomhaven');
-  await captureAtText(page, 'Show all dates', 'detail-series');
+  await captureAtText(page, /^Other dates/, 'detail-series');
   await pressButton(page, /^What can we play/);
   await captureAtText(page, /^Good for/, 'games');
 
