@@ -14,9 +14,10 @@ export function isUserHiddenFrom(viewerId) {
   return sql`(users.status = 'suspended' OR ${isBlockedWith(viewerId, sql`users.id`)})`;
 }
 
+/** OFFSET 0 keeps the membership test a lookup of one row; as a join it would read all of the viewer's memberships. */
 export function canOpenConversation(viewerId) {
   return sql`(
-    EXISTS (SELECT FROM conversation_members WHERE conversation_id = conversations.id AND user_id = ${viewerId})
+    EXISTS (SELECT FROM conversation_members WHERE conversation_id = conversations.id AND user_id = ${viewerId} OFFSET 0)
     AND CASE conversations.kind
       WHEN 'direct' THEN NOT EXISTS (SELECT ${fromOtherMembers(viewerId)} AND ${isUserHiddenFrom(viewerId)})
       WHEN 'session' THEN (SELECT NOT is_hidden FROM sessions WHERE sessions.id = conversations.id)

@@ -2,10 +2,9 @@ import sql from 'sql-template-tag';
 import { canSeeGroup, selectViewerRole } from './groups.js';
 import { ENTRY_COUNT, IS_ENTRY } from './registrations.js';
 import { canSeeStore } from './stores.js';
-import { USER_SUMMARY } from './users.js';
-import { canSeeUser } from './visibility.js';
+import { selectUserPreview } from './userPreview.js';
 
-const ENTRANT_PREVIEW_COUNT = sql`3`;
+const ENTRANTS = sql`SELECT user_id, sequence AS position FROM registrations WHERE event_id = events.id AND ${IS_ENTRY}`;
 
 /** A condition on the `events` row in scope. An event is hidden with its organiser, except from its entrants. */
 export function canSeeEvent(viewerId) {
@@ -37,11 +36,7 @@ export function selectEventCard(viewerId) {
     events.status, events.entry_cap AS "entryCap", ${ENTRY_COUNT} AS "registrationCount",
     ${isEventOrganiser(viewerId)} AS "isOrganiser",
     (SELECT state FROM registrations WHERE event_id = events.id AND user_id = ${viewerId}) AS "viewerRegistration",
-    to_json(ARRAY(
-      SELECT ${USER_SUMMARY} FROM registrations JOIN users ON users.id = registrations.user_id
-      WHERE event_id = events.id AND ${IS_ENTRY} AND ${canSeeUser(viewerId)}
-      ORDER BY sequence LIMIT ${ENTRANT_PREVIEW_COUNT}
-    )) AS "entrantPreview"`;
+    ${selectUserPreview({ viewerId, candidates: ENTRANTS })} AS "entrantPreview"`;
 }
 
 /** `isVisible` is reported instead of filtered on, because giving up an entry can end the viewer's access. */

@@ -14,13 +14,13 @@ const RECORD = sql`
 export function findHeadToHead(database, { filter, opponentId }) {
   return database.queryRow(sql`
     WITH encounters AS MATERIALIZED (
-      SELECT start_at, session_id, game_key, game_name, game_type, result,
+      SELECT start_at, game_key, result,
         opponent_results[array_position(opponent_ids, ${opponentId})] AS opponent_result
       FROM (${selectPlays(filter)}) plays WHERE attended AND ${opponentId} = ANY (opponent_ids)
     )
     SELECT
       (SELECT to_json(overall) FROM (SELECT ${RECORD} FROM encounters) overall) AS overall,
-      ${selectByGame(sql`encounters`, RECORD)} AS games`);
+      ${selectByGame({ userId: filter.userId, source: sql`encounters`, aggregates: RECORD })} AS games`);
 }
 
 export function listFrequentOpponents(database, { filter, limit }) {

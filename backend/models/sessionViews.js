@@ -1,12 +1,14 @@
 import sql from 'sql-template-tag';
 import { canSeeGroup, selectViewerRole } from './groups.js';
+import { selectUserPreview } from './userPreview.js';
 import { USER_SUMMARY } from './users.js';
-import { canSeeSession, canSeeSessionPlace, canSeeUser, selectViewerRsvp } from './visibility.js';
-
-const ATTENDEE_PREVIEW_COUNT = sql`3`;
+import { canSeeSession, canSeeSessionPlace, selectViewerRsvp } from './visibility.js';
 
 /** The host first, then in order of joining. */
 export const ATTENDEE_ORDER = sql`attendances.user_id <> sessions.host_id, attendances.rsvp_sequence`;
+
+const GOING_ATTENDEES = sql`
+  SELECT user_id, (${ATTENDEE_ORDER}) AS position FROM attendances WHERE session_id = sessions.id AND rsvp = 'going'`;
 
 function selectViewerWaitlistPosition(viewerId) {
   return sql`(
@@ -39,11 +41,7 @@ export function selectSessionCard(viewerId) {
       WHERE session_id = sessions.id AND user_id = ${viewerId}
     ) AS "viewerResult",
     (SELECT count(*) FROM attendances WHERE session_id = sessions.id AND rsvp = 'going') AS "goingCount",
-    to_json(ARRAY(
-      SELECT ${USER_SUMMARY} FROM attendances JOIN users ON users.id = attendances.user_id
-      WHERE attendances.session_id = sessions.id AND attendances.rsvp = 'going' AND ${canSeeUser(viewerId)}
-      ORDER BY ${ATTENDEE_ORDER} LIMIT ${ATTENDEE_PREVIEW_COUNT}
-    )) AS "attendeePreview"`;
+    ${selectUserPreview({ viewerId, candidates: GOING_ATTENDEES })} AS "attendeePreview"`;
 }
 
 /** `isVisible` is reported instead of filtered on, because leaving a private session still returns it once. */

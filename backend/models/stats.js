@@ -15,13 +15,16 @@ export function selectPlays({ userId, from = null, to = null, gameName = null })
  * A JSON array with one object per game in the relation `source`, most played first. `aggregates` must include
  * `played`. A game is shown as it was entered most recently.
  */
-export function selectByGame(source, aggregates) {
+export function selectByGame({ userId, source, aggregates }) {
   return sql`to_json(ARRAY(
-    SELECT games FROM (
-      SELECT (array_agg(game_name ORDER BY start_at DESC, session_id DESC))[1] AS "gameName",
-        (array_agg(game_type ORDER BY start_at DESC, session_id DESC))[1] AS "gameType", ${aggregates}
-      FROM ${source} GROUP BY game_key
-    ) games ORDER BY played DESC, "gameName"
+    SELECT to_jsonb(latest) || to_jsonb(totals) - 'game_key' - 'last_start_at'
+    FROM (SELECT game_key, max(start_at) AS last_start_at, ${aggregates} FROM ${source} GROUP BY game_key) totals,
+      LATERAL (
+        SELECT game_name AS "gameName", game_type AS "gameType" FROM plays
+        WHERE user_id = ${userId} AND start_at = last_start_at AND game_key = totals.game_key
+        ORDER BY session_id DESC LIMIT 1
+      ) latest
+    ORDER BY played DESC, "gameName"
   ))`;
 }
 
@@ -56,15 +59,15 @@ export function findLastGame(database, filter) {
 /** `playedByMonth` is keyed by the venue's calendar month, such as `2027-03`, and omits empty months. */
 export function findStats(database, filter) {
   return database.queryRow(sql`
-    WITH plays AS NOT MATERIALIZED (${selectPlays(filter)})
+    WITH filtered AS NOT MATERIALIZED (${selectPlays(filter)})
     SELECT
-      (SELECT to_json(overall) FROM (SELECT ${TOTALS} FROM plays) overall) AS overall,
-      ${selectByGame(sql`plays`, TOTALS)} AS games,
+      (SELECT to_json(overall) FROM (SELECT ${TOTALS} FROM filtered) overall) AS overall,
+      ${selectByGame({ userId: filter.userId, source: sql`filtered`, aggregates: TOTALS })} AS games,
       (SELECT coalesce(json_object_agg(month, played), '{}') FROM (
-        SELECT month, count(*) AS played FROM plays WHERE attended GROUP BY 1
+        SELECT month, count(*) AS played FROM filtered WHERE attended GROUP BY 1
       ) months) AS "playedByMonth",
-      (SELECT count(*) FROM plays WHERE result = 'win' AND ((start_at, session_id) < (
-        SELECT start_at, session_id FROM plays WHERE result IN ('loss', 'draw')
+      (SELECT count(*) FROM filtered WHERE result = 'win' AND ((start_at, session_id) < (
+        SELECT start_at, session_id FROM filtered WHERE result IN ('loss', 'draw')
         ORDER BY start_at DESC, session_id DESC LIMIT 1
       )) IS NOT TRUE) AS "winStreak"`);
 }
