@@ -67,13 +67,13 @@ export function findSessionByClientId(database, { hostId, clientId }) {
   return database.queryRow(sql`SELECT id FROM sessions WHERE host_id = ${hostId} AND client_id = ${clientId}`);
 }
 
-/** The row lock serialises every change to the session and its attendances. */
-export function lockSessionIfVisible(transaction, { sessionId, viewerId }) {
-  return transaction.queryRow(sql`
-    SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ${sessionId} AND ${canSeeSession(viewerId)}
-    FOR NO KEY UPDATE`);
+export async function isSessionVisible(database, { sessionId, viewerId }) {
+  const rowCount = await database.execute(sql`
+    SELECT FROM sessions WHERE id = ${sessionId} AND ${canSeeSession(viewerId)}`);
+  return rowCount === 1;
 }
 
+/** The row lock serialises every change to the session and its attendances. */
 export function lockSession(transaction, sessionId) {
   return transaction.queryRow(sql`SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ${sessionId} FOR NO KEY UPDATE`);
 }

@@ -1,8 +1,11 @@
 import { ConflictError, ForbiddenError, requireAvailable } from '../../errors.js';
-import { lockSeriesSessions, lockSessionIfVisible } from '../../models/sessions.js';
+import { isSessionVisible, lockSeriesSessions, lockSession } from '../../models/sessions.js';
 
 export async function lockVisibleSession(transaction, { sessionId, viewerId }) {
-  return requireAvailable(await lockSessionIfVisible(transaction, { sessionId, viewerId }));
+  const session = requireAvailable(await lockSession(transaction, sessionId));
+  // Only a later statement sees a block that committed while this transaction waited for the lock.
+  requireAvailable(await isSessionVisible(transaction, { sessionId, viewerId }));
+  return session;
 }
 
 export async function lockHostedSession(transaction, { sessionId, hostId }) {
