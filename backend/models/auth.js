@@ -21,6 +21,12 @@ export function incrementFailureCount(transaction, emailHash) {
     UPDATE sign_in_codes SET failure_count = failure_count + 1 WHERE email_hash = ${emailHash}`);
 }
 
+export function findSignInLockout(database, emailHash) {
+  return database.queryRow(
+    sql`SELECT locked_until AS "lockedUntil" FROM sign_in_codes WHERE email_hash = ${emailHash}`,
+  );
+}
+
 export function setSignInLockout(transaction, { emailHash, lockedUntil }) {
   return transaction.execute(sql`
     UPDATE sign_in_codes SET code_hash = NULL, failure_count = 0, locked_until = ${lockedUntil}

@@ -1,10 +1,11 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@tablemoot/schemas/auth';
-import { addMinutes } from 'date-fns';
+import { addMinutes, formatDistanceStrict } from 'date-fns';
 import { runInTransaction } from '../../adapters/database.js';
 import { RateLimitError, RefusalError, ValidationError } from '../../errors.js';
 import {
   deleteSignInCode,
+  findSignInLockout,
   incrementFailureCount,
   lockSignInCode,
   setSignInLockout,
@@ -22,8 +23,9 @@ function computeKeyedHash({ secretKey }, text) {
   return createHmac('sha256', secretKey).update(text).digest('base64url');
 }
 
-function createLockoutError() {
-  return new RateLimitError(`Too many wrong codes. Try again in ${LOCKOUT_MINUTES} minutes.`, 'sign_in_locked');
+function createLockoutError({ lockedUntil, now }) {
+  const remainingTime = formatDistanceStrict(lockedUntil, now, { unit: 'minute', roundingMethod: 'ceil' });
+  return new RateLimitError(`Too many wrong codes. Try again in ${remainingTime}.`, 'sign_in_locked');
 }
 
 export async function requestSignInCode(
@@ -40,7 +42,8 @@ export async function requestSignInCode(
   const codeHash = computeKeyedHash(config, `${email} ${code}`);
   const expiresAt = addMinutes(now, SIGN_IN_CODE_LIFETIME_MINUTES);
   if (!(await upsertSignInCode(database, { emailHash, codeHash, expiresAt, now }))) {
-    throw createLockoutError();
+    const { lockedUntil } = await findSignInLockout(database, emailHash);
+    throw createLockoutError({ lockedUntil, now });
   }
 
   try {
@@ -56,7 +59,7 @@ export async function requestSignInCode(
 async function consumeSignInCode(transaction, { emailHash, codeHash, now }) {
   const signInCode = await lockSignInCode(transaction, emailHash);
   if (signInCode?.lockedUntil > now) {
-    return createLockoutError();
+    return createLockoutError({ lockedUntil: signInCode.lockedUntil, now });
   }
   if (!signInCode?.codeHash || signInCode.expiresAt <= now) {
     return new ValidationError({ code: 'That code has expired. Ask for a new one.' }, 'code_expired');
@@ -66,8 +69,9 @@ async function consumeSignInCode(transaction, { emailHash, codeHash, now }) {
     return null;
   }
   if (signInCode.failureCount + 1 >= MAX_FAILURE_COUNT) {
-    await setSignInLockout(transaction, { emailHash, lockedUntil: addMinutes(now, LOCKOUT_MINUTES) });
-    return createLockoutError();
+    const lockedUntil = addMinutes(now, LOCKOUT_MINUTES);
+    await setSignInLockout(transaction, { emailHash, lockedUntil });
+    return createLockoutError({ lockedUntil, now });
   }
   await incrementFailureCount(transaction, emailHash);
   return new ValidationError({ code: 'That code isn’t right. Check the latest email.' }, 'wrong_code');

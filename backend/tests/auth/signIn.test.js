@@ -144,6 +144,16 @@ test('sends no code during the lock', async () => {
   assert.equal(response.body.error, 'sign_in_locked');
 });
 
+test('states the remaining time of the lock', async () => {
+  const signIn = await requestCode();
+  await submitWrongCodes(signIn, 5);
+  backend.clock.advance(14 * MINUTE_MS);
+
+  const response = await client.post('/auth/request-code', { email: signIn.email });
+
+  assert.equal(response.body.message, 'Too many wrong codes. Try again in 1 minute.');
+});
+
 test('lifts the lock after 15 minutes', async () => {
   const signIn = await requestCode();
   await submitWrongCodes(signIn, 5);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createHttpClient } from '../support/httpClient.js';
-import { createAccount, createPlayer } from '../support/players.js';
+import { buildProfile, createAccount, createPlayer } from '../support/players.js';
 import { DAY_MS, MINUTE_MS, useTestBackend } from '../support/useTestBackend.js';
 
 const backend = await useTestBackend();
@@ -36,6 +36,16 @@ test('gives a working access token for a refresh token of 89 days', async () => 
   const { body } = await refreshTokens(tokens);
 
   assert.equal((await getProfile(body)).status, 200);
+});
+
+test('refreshes the token of an account without a profile', async () => {
+  const { tokens } = await createAccount(backend);
+  backend.clock.advance(15 * MINUTE_MS);
+
+  const { body } = await refreshTokens(tokens);
+  const response = await createHttpClient(backend, () => body.accessToken).post('/me', buildProfile());
+
+  assert.equal(response.status, 201);
 });
 
 test('expires a refresh token after 90 days', async () => {
