@@ -25,6 +25,11 @@ export function upsertAttendances(database, { sessionId, userIds, rsvp, now }) {
     SET rsvp = excluded.rsvp, rsvp_at = excluded.rsvp_at, rsvp_sequence = excluded.rsvp_sequence, is_preapproved = false`);
 }
 
+export function deleteInviteNotification(database, { sessionId, userId }) {
+  return database.execute(sql`
+    DELETE FROM notifications WHERE user_id = ${userId} AND target_id = ${sessionId} AND kind = 'invite'`);
+}
+
 export function countAttendances(database, sessionId) {
   return database.queryRow(sql`
     SELECT count(*) FILTER (WHERE rsvp = 'going') AS "goingCount",

@@ -32,16 +32,21 @@ export function upsertFriendRequest(database, { requesterId, addresseeId, now })
       created_at = excluded.created_at`);
 }
 
-export function updateFriendshipState(database, pair, state) {
-  return database.execute(sql`UPDATE friendships SET state = ${state} WHERE ${matchesPair(pair)}`);
+/** A request's notification lasts only while the request can be answered. */
+function deleteRequestNotification(database, { userId, otherUserId }) {
+  const userIds = [userId, otherUserId];
+  return database.execute(sql`
+    DELETE FROM notifications WHERE user_id = ANY (${userIds}) AND actor_id = ANY (${userIds}) AND kind = 'friendRequest'`);
 }
 
-/** Also removes the notification of a request, which could no longer be answered. */
+export async function updateFriendshipState(database, pair, state) {
+  await database.execute(sql`UPDATE friendships SET state = ${state} WHERE ${matchesPair(pair)}`);
+  await deleteRequestNotification(database, pair);
+}
+
 export async function deleteFriendship(database, pair) {
-  const userIds = [pair.userId, pair.otherUserId];
   await database.execute(sql`DELETE FROM friendships WHERE ${matchesPair(pair)}`);
-  await database.execute(sql`
-    DELETE FROM notifications WHERE user_id = ANY (${userIds}) AND actor_id = ANY (${userIds}) AND kind = 'friendRequest'`);
+  await deleteRequestNotification(database, pair);
 }
 
 function selectFriends(userId) {

@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../adapters/database.js';
 import { ConflictError, ForbiddenError, requireAvailable } from '../../errors.js';
-import { countAttendances, findRsvp, upsertAttendances } from '../../models/attendances.js';
+import { countAttendances, deleteInviteNotification, findRsvp, upsertAttendances } from '../../models/attendances.js';
 import { preapproveWaitlistEntry } from '../../models/waitlist.js';
 import { getSessionDetail } from './detail.js';
 import { assertSessionOpen, isSessionFull, lockHostedSession, lockVisibleSession } from './guards.js';
@@ -98,6 +98,7 @@ export function removeAttendee(context, { sessionId, hostId, userId }) {
 
     const currentRsvp = requireAvailable(await findRsvp(transaction, { sessionId, userId }));
     await setRsvp(context, transaction, { sessionId, userId, rsvp: currentRsvp === 'invited' ? 'left' : 'removed' });
+    await deleteInviteNotification(transaction, { sessionId, userId });
     const kind = { going: 'attendeeRemoved', requested: 'joinDeclined', waitlisted: 'joinDeclined' }[currentRsvp];
     if (kind) {
       await notifyAboutSession(context, transaction, { session, kind, userIds: [userId], actorId: hostId });

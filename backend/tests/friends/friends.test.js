@@ -50,6 +50,16 @@ test('makes friends when the addressee accepts', async () => {
   assert.equal(await getFriendState(requester, addressee), 'friends');
 });
 
+for (const answer of ['accept', 'decline']) {
+  test(`deletes the notification of a request on ${answer}`, async () => {
+    const { requester, addressee } = await createFriendRequest();
+
+    await addressee.post(`/friends/${requester.id}/${answer}`);
+
+    assert.deepEqual(await listNotificationKinds(backend, addressee), []);
+  });
+}
+
 test('refuses to let the requester accept', async () => {
   const { requester, addressee } = await createFriendRequest();
 
