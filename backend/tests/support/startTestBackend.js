@@ -1,5 +1,6 @@
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/backend/databases.js';
 import { startDevBackend } from '../../../dev/backend/startDevBackend.js';
+import { createLogger } from '../../adapters/logger.js';
 import { applyMigrations } from '../../adapters/migrations.js';
 import { insertTestPlaces } from './places.js';
 
@@ -9,6 +10,8 @@ export async function startTestBackend({ environment, ...options } = {}) {
   await applyMigrations(databaseUrl);
   const backend = await startDevBackend({
     environment: { DATABASE_URL: databaseUrl, PORT: '0', ...environment },
+    // Dropping the database ends connections that are still closing, which would log warnings.
+    logger: createLogger({ level: 'error' }),
     ...options,
   });
   await insertTestPlaces(backend.context.database);
