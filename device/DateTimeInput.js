@@ -25,7 +25,8 @@ export default function DateTimeInput({ mode, value, onChange, label }) {
         display="compact"
         themeVariant="dark"
         accentColor={colors.link}
-        aria-label={label}
+        // The picker passes its props to the native view, which does not read aria-label.
+        accessibilityLabel={label}
       />
     );
   }

@@ -10,8 +10,9 @@ export const calendar = {
         startDate: new Date(startAt),
         endDate: new Date(endAt),
         timeZone: timezone,
-        location: address,
-        notes,
+        // The iOS record rejects null for these two fields.
+        location: address ?? '',
+        notes: notes ?? '',
       });
     }
     return { isDenied: !granted };

@@ -7,7 +7,13 @@ export const links = {
   /** Searches by text, because the maps app knows streets and our pin is placed by hand. */
   openDirections(address) {
     const query = encodeURIComponent(address);
-    return Linking.openURL(Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${query}` : `geo:0,0?q=${query}`);
+    if (Platform.OS === 'ios') {
+      return Linking.openURL(`https://maps.apple.com/?daddr=${query}`);
+    }
+    // `openURL` rejects when no installed app handles the geo scheme.
+    return Linking.openURL(`geo:0,0?q=${query}`).catch(() =>
+      Linking.openURL(`https://www.google.com/maps/dir/?api=1&destination=${query}`),
+    );
   },
 
   // Android ignores the `url` option, so the link goes in the message.

@@ -32,6 +32,16 @@ describe('calendar', () => {
     );
   });
 
+  test('sends empty text for a missing address and notes', async () => {
+    Calendar.requestCalendarPermissionsAsync.mockResolvedValue({ granted: true });
+
+    await calendar.addEntry({ ...entry, address: null, notes: null });
+
+    expect(Calendar.createEventInCalendarAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ location: '', notes: '' }),
+    );
+  });
+
   test('reports a denied permission', async () => {
     Calendar.requestCalendarPermissionsAsync.mockResolvedValue({ granted: false });
 
@@ -57,6 +67,16 @@ describe('location', () => {
     expect(await location.getPosition()).toEqual({ lat: 51.5, lng: -0.1 });
   });
 
+  test('never opens the system dialog for location settings', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue(null);
+
+    await location.getPosition();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+
   test('has no position when location services are off', async () => {
     Location.getLastKnownPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 
@@ -65,11 +85,27 @@ describe('location', () => {
 });
 
 describe('links', () => {
+  beforeEach(() => {
+    Linking.openURL.mockResolvedValue();
+  });
+
   test('opens the maps app of the platform with the address encoded', async () => {
     await links.openDirections('Dice & Co, Leeds');
 
     const prefix = Platform.select({ ios: 'https://maps.apple.com/?daddr=', android: 'geo:0,0?q=' });
     expect(Linking.openURL).toHaveBeenCalledWith(`${prefix}Dice%20%26%20Co%2C%20Leeds`);
+  });
+
+  test('opens directions on the web when no maps app is installed', async () => {
+    Linking.openURL.mockImplementation(async (url) => {
+      if (url.startsWith('geo:')) {
+        throw new Error(`No activity found to handle ${url}`);
+      }
+    });
+
+    await links.openDirections('Leeds');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^https:.*=Leeds$/));
   });
 
   test('shares the link inside the message', async () => {
