@@ -9,10 +9,12 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AccessibilityLayer from './components/ui/AccessibilityLayer';
 import ConfirmDialog from './components/ui/ConfirmDialog';
 import CrashFallback from './components/ui/CrashFallback';
 import Toast from './components/ui/Toast';
 import { DeviceContext } from './context/DeviceContext';
+import { holdIncomingLinks } from './navigation/linking';
 import RootNavigator from './navigation/RootNavigator';
 import { queryClient } from './services/queryClient';
 import { startServices } from './services/startServices';
@@ -28,6 +30,7 @@ export default function App({ device, apiUrl }) {
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => startServices({ device, apiUrl, onRestored: () => setIsRestored(true) }), [device, apiUrl]);
+  useEffect(holdIncomingLinks, []);
 
   useEffect(() => {
     if (isReady) {
@@ -44,7 +47,7 @@ export default function App({ device, apiUrl }) {
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary FallbackComponent={CrashFallback}>
                 <PortalProvider>
-                  {isReady && <RootNavigator />}
+                  <AccessibilityLayer>{isReady && <RootNavigator />}</AccessibilityLayer>
                   <ConfirmDialog />
                 </PortalProvider>
                 <Toast />

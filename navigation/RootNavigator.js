@@ -4,7 +4,7 @@ import Wordmark from '../components/auth/Wordmark';
 import useOwnProfile from '../hooks/profile/useOwnProfile';
 import useViewerId from '../hooks/useViewerId';
 import SuspendedScreen from '../screens/settings/SuspendedScreen';
-import { holdIncomingLinks, navigationRef } from './linking';
+import { navigationRef } from './linking';
 import MainNavigator from './MainNavigator';
 import { PROFILE_SETUP_ROUTES, SIGN_IN_ROUTES, STORE_SETUP_ROUTES } from './routes/auth';
 import StackNavigator from './StackNavigator';
@@ -46,6 +46,5 @@ function SignedInNavigator() {
 
 export default function RootNavigator() {
   const accountId = useViewerId();
-  useEffect(holdIncomingLinks, []);
   return accountId ? <SignedInNavigator key={accountId} /> : <StackNavigator routes={SIGN_IN_ROUTES} />;
 }

@@ -4,11 +4,12 @@ import { Linking } from 'react-native';
 /** The main navigator's container. It is not ready during sign-in and setup. */
 export const navigationRef = createNavigationContainerRef();
 
-let heldUrlPromise = null;
+let heldUrlPromise = Promise.resolve(null);
 
 /** Keeps the launch link, or a later one that arrives before the main navigator mounts. Returns a cleanup function. */
 export function holdIncomingLinks() {
-  heldUrlPromise ??= Linking.getInitialURL();
+  // Android can launch a new activity, with a new link, in a process that is still running.
+  heldUrlPromise = Linking.getInitialURL();
   const subscription = Linking.addEventListener('url', ({ url }) => {
     if (!navigationRef.isReady()) {
       heldUrlPromise = Promise.resolve(url);
@@ -18,7 +19,7 @@ export function holdIncomingLinks() {
 }
 
 function takeHeldUrl() {
-  const urlPromise = heldUrlPromise ?? Linking.getInitialURL();
+  const urlPromise = heldUrlPromise;
   heldUrlPromise = Promise.resolve(null);
   return urlPromise;
 }
