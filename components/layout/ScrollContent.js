@@ -1,16 +1,16 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useBottomInset from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
 import QueryRefreshControl from '../ui/QueryRefreshControl';
 
 /** A screen's scrolling body with the standard gutter and gaps. With `query`, it pulls to refresh. */
 export default function ScrollContent({ query, children }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <ScrollView
       refreshControl={query && <QueryRefreshControl query={query} />}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
     >
       {children}
     </ScrollView>

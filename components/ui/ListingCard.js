@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../styles/tokens';
 import AvatarStack from './AvatarStack';
 import Card from './Card';
@@ -9,8 +9,12 @@ import Typography from './Typography';
 
 export const LISTING_COVER_SIZE = 76;
 
+// In a narrower window the avatars would truncate `detail`.
+const MIN_WIDTH_FOR_AVATARS = 360;
+
 /** The list card of a session, event, store or group. `tag` is an optional `{label, color}`. */
 export default function ListingCard({ cover, overline, overlineColor, title, users = [], detail, tag, onPress }) {
+  const { width } = useWindowDimensions();
   return (
     <Card onPress={onPress} style={styles.card}>
       {cover}
@@ -22,7 +26,7 @@ export default function ListingCard({ cover, overline, overlineColor, title, use
           {title}
         </Typography>
         <Row gap="xs">
-          {users.length > 0 && <AvatarStack users={users} />}
+          {users.length > 0 && width >= MIN_WIDTH_FOR_AVATARS && <AvatarStack users={users} />}
           <Typography variant="caption" color={colors.secondary} numberOfLines={1} style={styles.detail}>
             {detail}
           </Typography>

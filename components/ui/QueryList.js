@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useBottomInset from '../../hooks/useBottomInset';
 import { colors, spacing } from '../../styles/tokens';
 import Button from './Button';
 import QueryBoundary from './QueryBoundary';
@@ -39,7 +39,7 @@ export default function QueryList({
   skeleton,
   ...listProps
 }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const refreshControl = <QueryRefreshControl query={query} />;
 
   function renderList(rows) {
@@ -72,7 +72,7 @@ export default function QueryList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.xl }}
+        contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset + spacing.xl }}
         {...listProps}
       />
     );
