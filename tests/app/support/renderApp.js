@@ -6,7 +6,7 @@ import { queryClient } from '../../../services/queryClient';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Cached entries hold garbage-collection timers, which would keep Jest's worker alive.
+// The client is shared by the tests of one file.
 afterEach(() => {
   queryClient.clear();
 });

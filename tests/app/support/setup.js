@@ -1,4 +1,5 @@
 // Mocks of third-party native modules. The project's own modules are never mocked.
+import { timeoutManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -25,7 +26,21 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// App loads the icon font before any icon mounts. Without this, each icon loads it and updates outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
 jest.mock('axios', () => jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs'));
+
+// Queries and mutations hold five-minute garbage-collection timers, which must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timeout = setTimeout(callback, delayMs);
+    timeout.unref();
+    return timeout;
+  },
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (interval) => clearInterval(interval),
+});
