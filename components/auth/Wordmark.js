@@ -6,7 +6,7 @@ import Typography from '../ui/Typography';
 export default function Wordmark({ isCentred = false }) {
   return (
     <Row gap="md" style={isCentred && styles.centred}>
-      <Image source={require('../../assets/mark.png')} alt="" style={styles.mark} />
+      <Image source={require('../../assets/mark.png')} accessibilityLabel="" style={styles.mark} />
       <Typography variant="title">Tablemoot</Typography>
     </Row>
   );

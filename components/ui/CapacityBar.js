@@ -5,6 +5,7 @@ export default function CapacityBar({ takenCount, capacity }) {
   const backgroundColor = takenCount >= capacity ? colors.notice : colors.commit;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={`${takenCount} of ${capacity} taken`}
       aria-valuemin={0}

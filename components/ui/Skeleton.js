@@ -15,7 +15,7 @@ export default function Skeleton({ heights = CARD_LIST_HEIGHTS }) {
   }, [opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.container, pulseStyle]}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.container, pulseStyle]}>
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}
