@@ -1,6 +1,5 @@
 import { MAX_GAME_NAME_LENGTH } from '@tablemoot/schemas/common';
 import { MAX_GROUP_GAME_COUNT } from '@tablemoot/schemas/groups';
-import { useState } from 'react';
 import useGameSuggestions from '../../hooks/games/useGameSuggestions';
 import TextField from '../form/TextField';
 import Chip from '../ui/Chip';
@@ -11,9 +10,13 @@ const MAX_SUGGESTION_COUNT = 4;
 
 const containsName = (names, name) => names.some((other) => other.toLowerCase() === name.toLowerCase());
 
-/** Edits an array of game names. Free text is valid. */
-export default function GameNamesInput({ value: gameNames, onChange, label, hasError }) {
-  const [text, setText] = useState('');
+/** Ignores a `name` that is blank or already listed. */
+export function appendGameName(gameNames, name) {
+  return name === '' || containsName(gameNames, name) ? gameNames : [...gameNames, name];
+}
+
+/** Edits an array of game names. Free text is valid. The form holds `text`, so that saving can include it. */
+export default function GameNamesInput({ value: gameNames, onChange, text, onTextChange, label, hasError }) {
   const typedName = text.trim();
   const suggestedNames = useGameSuggestions(text)
     .map((game) => game.name)
@@ -24,10 +27,8 @@ export default function GameNamesInput({ value: gameNames, onChange, label, hasE
   );
 
   function addName(name) {
-    if (name !== '' && !containsName(gameNames, name)) {
-      onChange([...gameNames, name]);
-    }
-    setText('');
+    onChange(appendGameName(gameNames, name));
+    onTextChange('');
   }
 
   return (
@@ -50,7 +51,7 @@ export default function GameNamesInput({ value: gameNames, onChange, label, hasE
         <>
           <TextField
             value={text}
-            onChange={setText}
+            onChange={onTextChange}
             label={label}
             hasError={hasError}
             icon="magnify"

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_DESCRIPTION_LENGTH } from '@tablemoot/schemas/common';
 import { createGroupSchema, MAX_GROUP_NAME_LENGTH } from '@tablemoot/schemas/groups';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { GAME_TYPE_OPTIONS } from '../../constants/gameTypes';
 import { GROUP_KIND_DETAILS, GROUP_KIND_OPTIONS, JOIN_POLICY_OPTIONS } from '../../constants/groupOptions';
 import useFormSubmission from '../../hooks/useFormSubmission';
@@ -12,11 +13,18 @@ import RadioGroup from '../form/RadioGroup';
 import TextField from '../form/TextField';
 import FormScreen from '../layout/FormScreen';
 import AreaSelect from '../places/AreaSelect';
-import GameNamesInput from './GameNamesInput';
+import GameNamesInput, { appendGameName } from './GameNamesInput';
+
+function includeTypedGameName({ typedGameName, ...fields }) {
+  return { ...fields, gameNames: appendGameName(fields.gameNames, typedGameName.trim()) };
+}
+
+const formSchema = z.preprocess(includeTypedGameName, createGroupSchema);
 
 /** `defaultValues` holds the group's fields and the display-only `areaName`. */
 export default function GroupForm({ title, getSubmitLabel, defaultValues, mutation, onSaved }) {
-  const form = useForm({ resolver: zodResolver(createGroupSchema), defaultValues });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { ...defaultValues, typedGameName: '' } });
+  const typedGameName = useController({ control: form.control, name: 'typedGameName' }).field;
   const submitForm = useFormSubmission({ form, mutation, onSaved });
   const [kind, areaName] = useWatch({ control: form.control, name: ['kind', 'areaName'] });
 
@@ -86,6 +94,8 @@ export default function GroupForm({ title, getSubmitLabel, defaultValues, mutati
           input={GameNamesInput}
           label="Games"
           hint="Players who search for these games will find you."
+          text={typedGameName.value}
+          onTextChange={typedGameName.onChange}
         />
       </FormSection>
       <FormSection title="Who can join">

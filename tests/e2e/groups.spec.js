@@ -41,6 +41,18 @@ test('a player creates a club and becomes its organiser', async ({ backend, open
   await expect(getVisibleText(page, 'Azul')).toBeVisible();
 });
 
+test('saves a game name that was typed but not added', async ({ backend, openApp }) => {
+  const { organiser, path } = await createGroupWithMembers(backend, { gameNames: ['Azul'] });
+  const page = await openApp({ player: organiser, path });
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Edit club');
+  await page.getByRole('textbox', { name: 'Games' }).fill('Brass');
+  await pressButton(page, 'Save changes');
+
+  await expect(getVisibleText(page, 'Azul, Brass')).toBeVisible();
+});
+
 test('an organiser renames a club', async ({ backend, openApp }) => {
   const { organiser, path } = await createGroupWithMembers(backend);
   const page = await openApp({ player: organiser, path });
