@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { canSeeGroup, selectViewerRole } from './groups.js';
+import { IS_COMPETITION_RUNNING } from './competitionProgress.js';
 import { ENTRY_COUNT, IS_ENTRY } from './registrations.js';
 import { canSeeStore } from './stores.js';
 import { selectUserPreview } from './userPreview.js';
@@ -34,7 +35,7 @@ export function selectEventCard(viewerId) {
     events.end_at AS "endAt", events.start_local AS "startLocal", events.end_local AS "endLocal", events.timezone,
     events.timezone_label AS "timezoneLabel", events.address, events.area_name AS "areaName", events.lat, events.lng,
     events.status, events.entry_cap AS "entryCap", ${ENTRY_COUNT} AS "registrationCount",
-    ${isEventOrganiser(viewerId)} AS "isOrganiser",
+    ${IS_COMPETITION_RUNNING} AS "isCompetitionRunning", ${isEventOrganiser(viewerId)} AS "isOrganiser",
     (SELECT state FROM registrations WHERE event_id = events.id AND user_id = ${viewerId}) AS "viewerRegistration",
     ${selectUserPreview({ viewerId, candidates: ENTRANTS })} AS "entrantPreview"`;
 }

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
+import { isCurrentCompetition } from './competitionProgress.js';
 import { canSeeEvent } from './eventViews.js';
 import { REPLACE_NOTIFICATION, selectNotifications } from './notifications.js';
-import { IS_FINISHED } from './placings.js';
 import { USER_SUMMARY } from './users.js';
 
 /** In order of round, then table. */
@@ -58,8 +58,8 @@ export function deletePairingNotifications(database, { eventId, userIds }) {
     DELETE FROM notifications WHERE user_id = ANY (${userIds}) AND key = ${`roundPaired:${eventId}`}`);
 }
 
-/** The user's match in the latest round of each unfinished competition that ends after `endsAfter`. */
-export function listCurrentMatches(database, { userId, endsAfter, limit }) {
+/** The user's match in the latest round of each current competition. */
+export function listCurrentMatches(database, { userId, now, limit }) {
   const isPlayerA = sql`player_a_id = ${userId}`;
   return database.queryRows(sql`
     SELECT events.id AS "eventId", events.title, round_number AS "roundNumber", table_number AS "tableNumber",
@@ -72,7 +72,7 @@ export function listCurrentMatches(database, { userId, endsAfter, limit }) {
       JOIN events ON events.id = entries.event_id
       JOIN matches ON matches.event_id = events.id AND ${userId} IN (player_a_id, player_b_id)
         AND round_number = (SELECT max(round_number) FROM matches WHERE event_id = events.id)
-    WHERE entries.user_id = ${userId} AND entries.state = 'checkedIn' AND events.status <> 'cancelled'
-      AND events.end_at > ${endsAfter} AND NOT ${IS_FINISHED} AND ${canSeeEvent(userId)}
+    WHERE entries.user_id = ${userId} AND entries.state = 'checkedIn'
+      AND ${isCurrentCompetition(now)} AND ${canSeeEvent(userId)}
     ORDER BY events.start_at DESC LIMIT ${limit}`);
 }

@@ -1,15 +1,6 @@
 import sql from 'sql-template-tag';
 import { canSeeEvent } from './eventViews.js';
 
-/** A condition on the `events` row in scope. */
-export const IS_FINISHED = sql`EXISTS (SELECT FROM placings WHERE placings.event_id = events.id)`;
-
-export function findCompetitionProgress(database, eventId) {
-  return database.queryRow(sql`
-    SELECT EXISTS (SELECT FROM matches WHERE event_id = events.id) AS "hasRounds", ${IS_FINISHED} AS "isFinished"
-    FROM events WHERE id = ${eventId}`);
-}
-
 export function insertPlacings(database, { eventId, standings }) {
   const rows = standings.map(({ user, rank, wins, losses, draws }) => ({ id: user.id, rank, wins, losses, draws }));
   return database.execute(sql`

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { isCurrentCompetition } from './competitionProgress.js';
 import { canSeeEvent, selectEventCard } from './eventViews.js';
 import { IS_ENTRY } from './registrations.js';
 import { selectSessionCard } from './sessionViews.js';
@@ -34,7 +35,7 @@ export function listScheduledSessions(database, { viewerId, view, now, after, li
 /** The events that the viewer has entered or organises and, in the upcoming view, is waiting for. */
 export function listScheduledEvents(database, { viewerId, view, now, after, limit }) {
   const { order, isAfterCursor } = getPaging({ view, after });
-  const hasEnded = sql`(end_at <= ${now} OR status = 'past')`;
+  const hasEnded = sql`((end_at <= ${now} OR status = 'past') AND NOT ${isCurrentCompetition(now)})`;
   const [matchesTime, matchesState] =
     view === 'past' ? [hasEnded, IS_ENTRY] : [sql`NOT ${hasEnded}`, sql`state <> 'removed'`];
   return database.queryRows(sql`

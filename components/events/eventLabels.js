@@ -4,6 +4,7 @@ export const EVENT_KIND_LABELS = { event: 'Event', competition: 'Competition' };
 
 const TAGS_BY_STATUS = {
   cancelled: { label: 'Cancelled', color: colors.danger },
+  running: { label: 'In progress', color: colors.notice },
   past: { label: 'Ended', color: colors.secondary },
 };
 
@@ -14,8 +15,12 @@ export const TAGS_BY_REGISTRATION = {
   dropped: { label: 'Dropped', color: colors.secondary },
 };
 
-/** The server sets `past` in a periodic job, and a cached event keeps its old `status`, so the clock decides too. */
-export function getEventStatus({ status, endAt }, now) {
+/** The event's `status`, or 'running' for a competition between round 1 and its finish, whatever its end time. */
+export function getEventStatus({ status, endAt, isCompetitionRunning }, now) {
+  if (isCompetitionRunning) {
+    return 'running';
+  }
+  // The server sets `past` in a periodic job, and a cached event keeps its old `status`, so the clock decides too.
   return status === 'upcoming' && now >= new Date(endAt) ? 'past' : status;
 }
 

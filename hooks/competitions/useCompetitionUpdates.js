@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { emitSocketEvent, subscribeToSocketEvent } from '../../services/socket';
+import { getEventKey } from '../events/useEvent';
 import { CURRENT_MATCHES_KEY, getCompetitionKey } from './competitionQueries';
 
 /** Keeps the competition's queries live while the caller is mounted. */
@@ -11,6 +12,7 @@ export default function useCompetitionUpdates(eventId) {
     function refreshQueries() {
       queryClient.invalidateQueries({ queryKey: getCompetitionKey(eventId) });
       queryClient.invalidateQueries({ queryKey: CURRENT_MATCHES_KEY });
+      queryClient.invalidateQueries({ queryKey: getEventKey(eventId) });
     }
 
     // The refresh covers changes from before the subscription. After a failure, the next 'connect' tries again.

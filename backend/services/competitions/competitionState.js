@@ -1,7 +1,7 @@
 import { requireAvailable } from '../../errors.js';
 import { listCompetitors } from '../../models/competitors.js';
 import { listMatches } from '../../models/matches.js';
-import { findCompetitionProgress } from '../../models/placings.js';
+import { findCompetitionProgress } from '../../models/competitionProgress.js';
 import { hasResult, isBye } from './standings.js';
 
 /** Everything that the rules and the views read. An event of another kind has no competition. */

@@ -1,7 +1,7 @@
 import { MAX_ROUND_COUNT } from '@tablemoot/schemas/competitions';
 import { runInTransaction } from '../../adapters/database.js';
 import { ConflictError } from '../../errors.js';
-import { findCompetitionProgress } from '../../models/placings.js';
+import { findCompetitionProgress } from '../../models/competitionProgress.js';
 import { lockOrganisedEvent } from '../events/guards.js';
 import { loadCompetition } from './competitionState.js';
 import { announceCompetitionChange } from './liveUpdates.js';

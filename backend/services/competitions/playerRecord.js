@@ -1,4 +1,3 @@
-import { subHours } from 'date-fns';
 import { listCurrentMatches } from '../../models/matches.js';
 import { listCompetitionTotalsByGame, listPlacings } from '../../models/placings.js';
 import { buildPage, decodeCursor } from '../../utils/pagination.js';
@@ -6,12 +5,8 @@ import { timeCursorSchema } from '../../utils/timeCursor.js';
 
 const MAX_CURRENT_MATCH_COUNT = 10;
 
-// A competition that nobody finishes leaves its players' Plans this long after its end time.
-const OVERRUN_HOURS = 24;
-
 export async function getCurrentMatches({ database, clock }, { userId }) {
-  const endsAfter = subHours(clock.getNow(), OVERRUN_HOURS);
-  const items = await listCurrentMatches(database, { userId, endsAfter, limit: MAX_CURRENT_MATCH_COUNT });
+  const items = await listCurrentMatches(database, { userId, now: clock.getNow(), limit: MAX_CURRENT_MATCH_COUNT });
   return { items, nextCursor: null };
 }
 

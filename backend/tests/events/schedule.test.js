@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runScheduledJobs } from '../../jobs/runScheduledJobs.js';
 import { createEventWithEntrants } from '../support/community.js';
+import { createStartedCompetition, playRound } from '../support/competitions.js';
 import { hostSession } from '../support/sessions.js';
 import { useTestBackend } from '../support/useTestBackend.js';
 
@@ -46,4 +48,35 @@ test('omits an event that the player was removed from', async () => {
   await owner.delete(`${path}/registrations/${entrants[0].id}`);
 
   assert.deepEqual((await entrants[0].get('/me/schedule')).body.items, []);
+});
+
+async function createOverrunningCompetition(now) {
+  const competition = await createStartedCompetition(backend, 2);
+  await playRound(competition, 1);
+  backend.clock.setNow(now);
+  await runScheduledJobs(backend.context);
+  return competition;
+}
+
+test('keeps a competition that runs past its end time among the upcoming events', async () => {
+  const { owner } = await createOverrunningCompetition('2027-03-05T23:30:00Z');
+
+  const [item] = (await owner.get('/me/schedule')).body.items;
+
+  assert.equal(item.isCompetitionRunning, true);
+});
+
+test('moves an overrunning competition to the past when it finishes', async () => {
+  const { owner, path } = await createOverrunningCompetition('2027-03-05T23:30:00Z');
+  await owner.post(`${path}/finish`);
+
+  const [item] = (await owner.get('/me/schedule', { view: 'past' })).body.items;
+
+  assert.equal(item.isCompetitionRunning, false);
+});
+
+test('moves an unfinished competition to the past 24 hours after its end time', async () => {
+  const { owner } = await createOverrunningCompetition('2027-03-06T23:00:00Z');
+
+  assert.deepEqual((await owner.get('/me/schedule')).body.items, []);
 });
