@@ -62,6 +62,15 @@ export function markEndedEventsPast(database, now) {
     WHERE id IN (SELECT id FROM events WHERE status = 'upcoming' AND end_at <= ${now} FOR NO KEY UPDATE SKIP LOCKED)`);
 }
 
+/** The `{groupId, address, areaName, lat, lng}` of each group's latest event. A group without events has no row. */
+export function listLatestEventPlaces(database, groupIds) {
+  return database.queryRows(sql`
+    SELECT latest.* FROM unnest(${groupIds}::uuid[]) AS groups (id), LATERAL (
+      SELECT group_id AS "groupId", address, area_name AS "areaName", lat, lng FROM events
+      WHERE group_id = groups.id AND NOT is_hidden ORDER BY start_at DESC LIMIT 1
+    ) latest`);
+}
+
 export function findEventByClientId(database, { creatorId, clientId }) {
   return database.queryRow(sql`SELECT id FROM events WHERE creator_id = ${creatorId} AND client_id = ${clientId}`);
 }

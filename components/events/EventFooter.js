@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCreateRegistration, useDeleteRegistration, useJoinEventWaitlist } from '../../hooks/events/eventMutations';
+import useNow from '../../hooks/useNow';
 import { requestConfirmation } from '../../state/dialogStore';
 import { spacing } from '../../styles/tokens';
 import Footer from '../layout/Footer';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
+import { getEventStatus } from './eventLabels';
 
 const UNREGISTER_DIALOG = {
   title: 'Give up your place?',
@@ -65,11 +67,21 @@ function UnregisterButton({ event }) {
   );
 }
 
+function OrganiserButton({ event }) {
+  const navigation = useNavigation();
+  const [label, routeName] = event.canEdit ? ['Edit event', 'EditEvent'] : ['Run it again', 'RepeatEvent'];
+  return (
+    <Button label={label} onPress={() => navigation.push(routeName, { eventId: event.id })} style={styles.button} />
+  );
+}
+
 /** The pinned action. A group's organiser can enter its events, and then finds "Edit event" in the menu only. */
 export default function EventFooter({ event }) {
-  const navigation = useNavigation();
+  const status = getEventStatus(event, useNow());
   const hasEntryAction = event.canRegister || event.canUnregister;
-  if (!hasEntryAction && !event.canEdit) {
+  // During the rounds, "Run competition" is the organiser's main action.
+  const hasOrganiserAction = event.isOrganiser && status !== 'running';
+  if (!hasEntryAction && !hasOrganiserAction) {
     return null;
   }
   return (
@@ -77,13 +89,7 @@ export default function EventFooter({ event }) {
       <Row gap="md">
         {event.canRegister && <RegisterButtons event={event} />}
         {event.canUnregister && <UnregisterButton event={event} />}
-        {!hasEntryAction && (
-          <Button
-            label="Edit event"
-            onPress={() => navigation.push('EditEvent', { eventId: event.id })}
-            style={styles.button}
-          />
-        )}
+        {!hasEntryAction && <OrganiserButton event={event} />}
       </Row>
     </Footer>
   );

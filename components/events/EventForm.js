@@ -26,6 +26,10 @@ const formSchema = createEventSchema.extend({
   gameName: z.preprocess((text) => text.trim() || null, createEventSchema.shape.gameName),
 });
 
+export function getEventFormValues(event) {
+  return { ...event, gameName: event.gameName ?? '' };
+}
+
 /** With `organisers`, the form asks whom to post as. Other props go to `FormScreen`. */
 export default function EventForm({ organisers, defaultValues, mutation, onSaved, ...screenProps }) {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });

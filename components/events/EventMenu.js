@@ -27,6 +27,12 @@ export default function EventMenu({ event }) {
     { label: 'Edit event', icon: 'pencil', onPress: () => navigation.push('EditEvent', { eventId: event.id }) },
     { label: 'Cancel event', icon: 'calendar-remove', isDestructive: true, onPress: confirmCancellation },
   ];
-  const actions = [...(event.canEdit ? editActions : []), ...(event.isOrganiser ? [] : safetyActions)];
+  const repeatAction = {
+    label: 'Run it again',
+    icon: 'repeat',
+    onPress: () => navigation.push('RepeatEvent', { eventId: event.id }),
+  };
+  const organiserActions = [repeatAction, ...(event.canEdit ? editActions : [])];
+  const actions = event.isOrganiser ? organiserActions : safetyActions;
   return <MenuButton title={event.title} actions={actions} variant="overlay" />;
 }

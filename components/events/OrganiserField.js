@@ -6,7 +6,7 @@ const DETAILS_BY_KIND = {
   group: { icon: 'account-group', description: 'Its members will be told' },
 };
 
-/** The form values for posting as `organiser`. A store's address is the default place; a group has none. */
+/** The form values for posting as `organiser`. A group has no default address before its first event. */
 export function getOrganiserValues({ organiserKind, organiserId, address, lat, lng }) {
   return { organiserKind, organiserId, address: address ?? '', lat, lng };
 }

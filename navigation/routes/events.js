@@ -6,4 +6,5 @@ export const EVENT_ROUTES = {
   EventEntrants: { getComponent: () => require('../../screens/events/EventEntrantsScreen').default },
   CreateEvent: { path: 'events/new', getComponent: () => require('../../screens/events/CreateEventScreen').default },
   EditEvent: { getComponent: () => require('../../screens/events/EditEventScreen').default },
+  RepeatEvent: { getComponent: () => require('../../screens/events/RepeatEventScreen').default },
 };

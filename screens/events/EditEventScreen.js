@@ -1,4 +1,4 @@
-import EventForm from '../../components/events/EventForm';
+import EventForm, { getEventFormValues } from '../../components/events/EventForm';
 import QueryScreen from '../../components/layout/QueryScreen';
 import { useUpdateEvent } from '../../hooks/events/eventMutations';
 import useEvent from '../../hooks/events/useEvent';
@@ -13,7 +13,7 @@ export default function EditEventScreen({ navigation, route }) {
         <EventForm
           title="Edit event"
           submitLabel="Save changes"
-          defaultValues={{ ...event, gameName: event.gameName ?? '' }}
+          defaultValues={getEventFormValues(event)}
           mutation={updateEvent}
           onSaved={() => navigation.goBack()}
         />

@@ -160,3 +160,12 @@ test('accepts the whole form with an unchanged kind and start once a competition
 
   assert.equal(response.body.title, 'Finals');
 });
+
+test('offers the address of a group’s latest event as its default', async () => {
+  const { organiser, group } = await createGroupWithMembers(backend);
+  await publishEvent(organiser, group, { address: '3 Church Hall, London' });
+
+  const { eventOrganisers } = (await organiser.get('/me/communities')).body;
+
+  assert.equal(eventOrganisers[0].address, '3 Church Hall, London');
+});
