@@ -28,3 +28,12 @@ export function listRoster(database, { eventId, viewerId, limit }) {
       AND (state <> 'registered' OR ${canSeeUser(viewerId)})
     ORDER BY normalize_name(users.display_name), users.id LIMIT ${limit}`);
 }
+
+/** Checks in everyone on the roster who is only registered, and resolves to their ids. */
+export async function checkInRegisteredPlayers(transaction, { eventId, viewerId }) {
+  const rows = await transaction.queryRows(sql`
+    UPDATE registrations SET state = 'checkedIn' FROM users
+    WHERE users.id = user_id AND event_id = ${eventId} AND state = 'registered' AND ${canSeeUser(viewerId)}
+    RETURNING user_id AS "userId"`);
+  return rows.map((row) => row.userId);
+}

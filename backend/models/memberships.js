@@ -19,6 +19,15 @@ export function upsertMembership(database, { groupId, userId, role = 'member', s
       was_removed = excluded.was_removed OR (memberships.was_removed AND excluded.state = 'requested')`);
 }
 
+/** Approves the requests that `viewerId` can see, and resolves to the new members' ids. */
+export async function activateRequestedMemberships(database, { groupId, viewerId, now }) {
+  const rows = await database.queryRows(sql`
+    UPDATE memberships SET state = 'active', was_removed = false, joined_at = ${now} FROM users
+    WHERE users.id = user_id AND group_id = ${groupId} AND state = 'requested' AND ${canSeeUser(viewerId)}
+    RETURNING user_id AS "userId"`);
+  return rows.map((row) => row.userId);
+}
+
 export function setOrganiserRole(database, { groupId, userId }) {
   return database.execute(sql`
     UPDATE memberships SET role = 'organiser' WHERE group_id = ${groupId} AND user_id = ${userId}`);

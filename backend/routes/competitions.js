@@ -5,7 +5,7 @@ import {
   roundParamsSchema,
 } from '@tablemoot/schemas/competitions';
 import { historyQuerySchema } from '@tablemoot/schemas/stats';
-import { setPlayerState } from '../services/competitions/checkIn.js';
+import { checkInAllPlayers, setPlayerState } from '../services/competitions/checkIn.js';
 import { getCompetitionStats, getCurrentMatches } from '../services/competitions/playerRecord.js';
 import { clearMatchResult, finishCompetition, saveMatchResult } from '../services/competitions/results.js';
 import { pairRound, undoRound } from '../services/competitions/rounds.js';
@@ -35,6 +35,10 @@ export function addCompetitionRoutes(router, context) {
   router.patch('/events/:eventId/registrations/:userId', async (request, response) => {
     const { state } = playerStateSchema.parse(request.body);
     response.json(await setPlayerState(context, { ...parseOrganiserRequest(request), state }));
+  });
+
+  router.post('/events/:eventId/check-in', async (request, response) => {
+    response.json(await checkInAllPlayers(context, parseOrganiserRequest(request)));
   });
 
   router.put('/events/:eventId/rounds/:roundNumber', async (request, response) => {

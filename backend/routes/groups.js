@@ -2,7 +2,14 @@ import { createGroupSchema, memberQuerySchema, updateGroupSchema } from '@tablem
 import { getOwnCommunities } from '../services/community/ownCommunities.js';
 import { getGroup, getMembers } from '../services/groups/detail.js';
 import { createGroup, deleteGroup, updateGroup } from '../services/groups/management.js';
-import { approveMember, joinGroup, leaveGroup, promoteMember, removeMember } from '../services/groups/membership.js';
+import {
+  approveAllRequests,
+  approveMember,
+  joinGroup,
+  leaveGroup,
+  promoteMember,
+  removeMember,
+} from '../services/groups/membership.js';
 import { parseIdParams } from './parseIdParams.js';
 
 export function addGroupRoutes(router, context) {
@@ -46,6 +53,11 @@ export function addGroupRoutes(router, context) {
     const { groupId } = parseIdParams(request);
     const query = memberQuerySchema.parse(request.query);
     response.json(await getMembers(context, { ...query, groupId, viewerId: request.userId }));
+  });
+
+  router.post('/groups/:groupId/requests/approve', async (request, response) => {
+    const { groupId } = parseIdParams(request);
+    response.json(await approveAllRequests(context, { groupId, organiserId: request.userId }));
   });
 
   router.post('/groups/:groupId/members/:userId/approve', async (request, response) => {

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useRoster } from '../../hooks/competitions/competitionQueries';
 import { getNameKey } from '../../utils/collectionItems';
 import SearchField from '../form/SearchField';
+import Column from '../ui/Column';
 import EmptyState from '../ui/EmptyState';
 import QueryList from '../ui/QueryList';
+import CheckInAllButton from './CheckInAllButton';
+import { competitionStyles } from './competitionStyles';
 import RosterRow from './RosterRow';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 9;
@@ -13,6 +16,14 @@ export default function RosterTab({ competition }) {
   const [searchText, setSearchText] = useState('');
   const searchKey = getNameKey(searchText);
   const isMatch = ({ user }) => getNameKey(`${user.displayName} @${user.handle}`).includes(searchKey);
+  const registeredCount = query.data?.items.filter(({ state }) => state === 'registered').length;
+
+  const canCheckInAll = competition.status === 'checkIn' && registeredCount > 1 && !searchKey;
+  const header = (
+    <Column style={competitionStyles.listHeader}>
+      <CheckInAllButton eventId={competition.eventId} playerCount={registeredCount} />
+    </Column>
+  );
 
   return (
     <>
@@ -21,6 +32,7 @@ export default function RosterTab({ competition }) {
       )}
       <QueryList
         query={query}
+        header={canCheckInAll ? header : null}
         getRows={({ items }) => items.filter(isMatch)}
         keyExtractor={(entry) => entry.user.id}
         renderRow={(entry) => <RosterRow eventId={competition.eventId} entry={entry} />}

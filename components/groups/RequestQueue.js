@@ -4,6 +4,7 @@ import Card from '../ui/Card';
 import QueryBoundary from '../ui/QueryBoundary';
 import Section from '../ui/Section';
 import Skeleton from '../ui/Skeleton';
+import ApproveAllButton from './ApproveAllButton';
 import RequestRow from './RequestRow';
 
 const PREVIEW_COUNT = 3;
@@ -25,6 +26,7 @@ export default function RequestQueue({ group }) {
             items.slice(0, PREVIEW_COUNT).map(({ user }) => <RequestRow key={user.id} groupId={group.id} user={user} />)
           }
         </QueryBoundary>
+        {group.pendingRequestCount > 1 && <ApproveAllButton group={group} />}
       </Card>
     </Section>
   );

@@ -44,6 +44,13 @@ export function useApproveMember(groupId, user) {
   );
 }
 
+export function useApproveAllRequests(groupId) {
+  return useGroupMutation(
+    () => groupsApi.approveAllRequests(groupId),
+    () => 'They’re all members now',
+  );
+}
+
 export function usePromoteMember(groupId, user) {
   return useGroupMutation(
     () => groupsApi.promoteMember(groupId, user.id),

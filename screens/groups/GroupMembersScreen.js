@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import SearchField from '../../components/form/SearchField';
+import ApproveAllButton from '../../components/groups/ApproveAllButton';
 import MemberRow from '../../components/groups/MemberRow';
 import RequestRow from '../../components/groups/RequestRow';
 import QueryScreen from '../../components/layout/QueryScreen';
@@ -39,6 +40,7 @@ export default function GroupMembersScreen({ route }) {
           <SearchField value={searchText} onChange={setSearchText} label="Search members" />
           <QueryList
             query={membersQuery}
+            header={group.pendingRequestCount > 1 && !searchText ? <ApproveAllButton group={group} /> : null}
             getRows={({ items }) => buildRows(group, items)}
             // The keys stop a recycled cell from carrying an open menu or a pending mutation over to another user.
             renderRow={(member) =>

@@ -5,10 +5,11 @@ export const getRoster = (eventId) => api.get(`/events/${eventId}/roster`);
 export const getRounds = (eventId) => api.get(`/events/${eventId}/rounds`);
 export const getStandings = (eventId) => api.get(`/events/${eventId}/standings`);
 export const getCurrentMatches = () => api.get('/me/matches');
-export const getCompetitionStats = (params) => api.get('/me/stats/competitions', { params });
+export const getCompetitionStats = (params) => api.get('/me/stats/competitions', params);
 
 export const setPlayerState = (eventId, { userId, state }) =>
   api.patch(`/events/${eventId}/registrations/${userId}`, { state });
+export const checkInAllPlayers = (eventId) => api.post(`/events/${eventId}/check-in`);
 export const pairRound = (eventId, { roundNumber, pairings }) =>
   api.put(`/events/${eventId}/rounds/${roundNumber}`, { pairings });
 export const undoRound = (eventId, roundNumber) => api.delete(`/events/${eventId}/rounds/${roundNumber}`);

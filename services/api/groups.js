@@ -8,6 +8,7 @@ export const deleteGroup = (groupId) => api.delete(`/groups/${groupId}`);
 export const joinGroup = (groupId) => api.post(`/groups/${groupId}/join`);
 export const leaveGroup = (groupId) => api.post(`/groups/${groupId}/leave`);
 export const getMembers = (groupId, params) => api.get(`/groups/${groupId}/members`, params);
+export const approveAllRequests = (groupId) => api.post(`/groups/${groupId}/requests/approve`);
 export const approveMember = (groupId, userId) => api.post(`/groups/${groupId}/members/${userId}/approve`);
 export const promoteMember = (groupId, userId) => api.post(`/groups/${groupId}/members/${userId}/promote`);
 export const removeMember = (groupId, userId) => api.delete(`/groups/${groupId}/members/${userId}`);

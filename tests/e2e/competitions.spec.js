@@ -132,3 +132,20 @@ test('lists a finished competition in Stats', async ({ backend, openApp }) => {
 
   await expect(page.getByRole('button', { name: /Friday Draft.*0W 1L 0D.*2nd/ })).toBeVisible();
 });
+
+test('leaves a competition out of Stats when it is outside the date range', async ({ backend, openApp }) => {
+  const competition = await createNamedCompetition(backend, 2);
+  await playRound(competition, 1, [competition.entrants]);
+  await competition.owner.post(`${competition.path}/finish`);
+  backend.clock.setNow('2027-05-01T12:00:00Z');
+  const page = await openApp({ player: competition.entrants[1], path: '/stats' });
+  const placingRow = page.getByRole('button', { name: /Friday Draft/ });
+  await placingRow.waitFor();
+
+  const responsePromise = page.waitForResponse(
+    (response) => /stats\/competitions.*from/.test(response.url()) && response.request().method() === 'GET',
+  );
+  await openTab(page, '30 days');
+
+  expect((await (await responsePromise).json()).items).toEqual([]);
+});

@@ -2,6 +2,7 @@ import { runInTransaction } from '../../adapters/database.js';
 import { ConflictError, requireAvailable } from '../../errors.js';
 import { findVisibleGroup } from '../../models/groups.js';
 import {
+  activateRequestedMemberships,
   deleteMembership,
   findMembership,
   listActiveMemberIds,
@@ -79,6 +80,16 @@ export function approveMember(context, { groupId, organiserId, userId }) {
     requireAvailable(state === 'requested');
     await setMembershipState(context, transaction, { groupId, userId, state: 'active' });
     return 'membershipApproved';
+  });
+}
+
+export function approveAllRequests(context, { groupId, organiserId }) {
+  return runInTransaction(context.database, async (transaction) => {
+    const group = await lockOrganisedGroup(transaction, { groupId, organiserId });
+    const now = context.clock.getNow();
+    const userIds = await activateRequestedMemberships(transaction, { groupId, viewerId: organiserId, now });
+    await notifyAboutGroup(context, transaction, { group, kind: 'membershipApproved', userIds, actorId: organiserId });
+    return getGroupDetail(context, transaction, { groupId, viewerId: organiserId });
   });
 }
 

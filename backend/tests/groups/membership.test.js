@@ -192,3 +192,31 @@ test('keeps the members of an approval group out of a non-member’s search', as
 
   assert.deepEqual(await listMemberIds(outsider, path, { q: `@${members[0].profile.handle}` }), []);
 });
+
+test('approving all requests adds each requester to the chat', async () => {
+  const { organiser, group, path, requester } = await createGroupWithRequest();
+  const secondRequester = await createPlayer(backend);
+  await secondRequester.post(`${path}/join`);
+
+  await organiser.post(`${path}/requests/approve`);
+
+  assert.deepEqual([await isChatMember(group, requester), await isChatMember(group, secondRequester)], [true, true]);
+});
+
+test('approving all requests notifies a requester once, even when repeated', async () => {
+  const { organiser, path, requester } = await createGroupWithRequest();
+
+  await organiser.post(`${path}/requests/approve`);
+  await organiser.post(`${path}/requests/approve`);
+
+  assert.deepEqual(await listNotificationKinds(backend, requester), ['membershipApproved']);
+});
+
+test('approving all requests skips a requester whom the organiser has blocked', async () => {
+  const { organiser, path, requester } = await createGroupWithRequest();
+  await insertBlock(backend, organiser, requester);
+
+  await organiser.post(`${path}/requests/approve`);
+
+  assert.equal((await requester.get(path)).body.viewerState, 'requested');
+});
