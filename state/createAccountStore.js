@@ -7,6 +7,8 @@ export function createAccountStore(name, initialState) {
   let storageKey = null;
   let pendingLoad = Promise.resolve();
 
+  const getStorageKey = (accountId) => `tablemoot.${name}.${accountId}`;
+
   async function readState(key) {
     const storedText = await AsyncStorage.getItem(key).catch(() => null);
     if (storedText && key === storageKey) {
@@ -19,7 +21,7 @@ export function createAccountStore(name, initialState) {
 
     /** Switches to the stored state of `accountId`, or to the initial state when it is null. */
     load(accountId) {
-      storageKey = accountId ? `tablemoot.${name}.${accountId}` : null;
+      storageKey = accountId ? getStorageKey(accountId) : null;
       useStore.setState(initialState, true);
       pendingLoad = storageKey ? readState(storageKey) : Promise.resolve();
       return pendingLoad;
@@ -36,9 +38,15 @@ export function createAccountStore(name, initialState) {
       }
     },
 
-    async erase() {
-      useStore.setState(initialState, true);
-      await AsyncStorage.removeItem(storageKey);
+    /** Deletes the state of `accountId`, whether or not it is loaded. Resolves to the state that was stored. */
+    async erase(accountId) {
+      const key = getStorageKey(accountId);
+      const storedText = await AsyncStorage.getItem(key).catch(() => null);
+      if (key === storageKey) {
+        useStore.setState(initialState, true);
+      }
+      await AsyncStorage.removeItem(key);
+      return JSON.parse(storedText) ?? initialState;
     },
   };
 }

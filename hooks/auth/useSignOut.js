@@ -24,7 +24,7 @@ export default function useSignOut() {
     });
     const credentials = getCredentials();
     if (isConfirmed && credentials) {
-      await eraseUnsentData();
+      await eraseUnsentData(credentials.accountId);
       await clearCredentials();
       // Offline, the revocation fails; the token is gone from the device and expires on the server.
       await revokeRefreshToken(credentials.refreshToken).catch(() => {});

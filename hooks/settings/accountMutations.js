@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { deleteAccount, exportAccount } from '../../services/api/account';
 import { eraseUnsentData } from '../../services/chat/startChat';
-import { clearCredentials, subscribeToAccount } from '../../services/credentials';
+import { clearCredentials, getCredentials, subscribeToAccount } from '../../services/credentials';
 import { showToast } from '../../state/toastStore';
 
 const EXPORT_FILE_NAME = 'tablemoot-data.json';
@@ -21,10 +21,18 @@ export function useExportAccount() {
 export function useDeleteAccount() {
   return useMutation({
     mutationFn: deleteAccount,
-    async onSuccess() {
-      await eraseUnsentData();
+    // The deletion closes the socket, whose refused token refresh can sign the device out before the response arrives.
+    onMutate: () => getCredentials().accountId,
+    async onSuccess(result, variables, accountId) {
+      await eraseUnsentData(accountId);
       await clearCredentials();
       showToast('Your account is deleted');
+    },
+    async onError(error, variables, accountId) {
+      // A sign-out during the request means that only the response was lost.
+      if (!getCredentials()) {
+        await eraseUnsentData(accountId);
+      }
     },
     meta: { skipsInvalidation: true },
   });

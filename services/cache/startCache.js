@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { getCredentials, subscribeToAccount } from '../credentials';
 import { queryClient } from '../queryClient';
 import { deleteAllRows } from './cacheRows';
@@ -18,6 +19,8 @@ export function startCache() {
     queryClient.clear();
     if (!accountId) {
       deleteAllRows();
+      // The image cache holds chat photos. A failure must not interrupt the sign-out.
+      Image.clearDiskCache().catch(() => {});
     }
     openAccount(accountId);
   });

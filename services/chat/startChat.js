@@ -24,7 +24,7 @@ export function startChat({ device, apiUrl }) {
   };
 }
 
-/** Erases the signed-in account's outbox, its photos and the drafts. Call it before the credentials are cleared. */
-export async function eraseUnsentData() {
-  await Promise.all([eraseOutbox(), draftStore.erase()]);
+/** Erases the outbox, its photos and the drafts of `accountId`, which may already be signed out. */
+export async function eraseUnsentData(accountId) {
+  await Promise.all([eraseOutbox(accountId), draftStore.erase(accountId)]);
 }

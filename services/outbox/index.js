@@ -54,13 +54,15 @@ export function enqueueEdit({ key, method, url, data }) {
   return enqueueEntry({ kind: 'request', queueKey: REQUEST_QUEUE_KEY, key, method, url, data });
 }
 
+function deletePhotos(entries) {
+  entries.filter((entry) => entry.fileName).forEach((entry) => device.outboxFiles.deleteFile(entry.fileName));
+}
+
 /** Removes the matching entries and their photos. */
 export async function discardEntries(isMatch) {
-  const fileNames = listEntries()
-    .filter((entry) => entry.fileName && isMatch(entry))
-    .map((entry) => entry.fileName);
+  const discardedEntries = listEntries().filter(isMatch);
   await removeEntries(isMatch);
-  fileNames.forEach((fileName) => device.outboxFiles.deleteFile(fileName));
+  deletePhotos(discardedEntries);
 }
 
 /** Drops the queued request with `key`, so that it cannot overwrite a newer change that was saved directly. */
@@ -73,7 +75,7 @@ export async function retryEntry(entryId) {
   processor.flush();
 }
 
-export async function eraseOutbox() {
-  await discardEntries(() => true);
-  await outboxStore.erase();
+export async function eraseOutbox(accountId) {
+  const { entries } = await outboxStore.erase(accountId);
+  deletePhotos(entries);
 }

@@ -188,13 +188,17 @@ test('sends an entry when its account signs in again after a forced sign-out', a
   await waitUntil(async () => expect(await chat.listStoredTexts()).toEqual(['Hello']));
 });
 
-test('erases entries, photos and drafts on a voluntary sign-out', async () => {
+test.each([
+  ['the signed-in account', () => {}],
+  ['an account that is already signed out', clearCredentials],
+])('erases the entries, photos and drafts of %s', async (description, changeAuthState) => {
   onlineManager.setOnline(false);
   await enqueuePhoto({ conversationId: chat.conversationId, uri: 'file:///photo.jpg' });
   await saveDraft(chat.conversationId, 'Private draft');
   const [{ fileName }] = listEntries();
+  await changeAuthState();
 
-  await eraseUnsentData();
+  await eraseUnsentData(player.credentials.accountId);
 
   const storageKeys = await AsyncStorage.getAllKeys();
   expect(storageKeys.filter((key) => key.includes(player.credentials.accountId))).toEqual([]);
