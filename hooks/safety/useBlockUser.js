@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { blockUser } from '../../services/api/safety';
+import { removeUnobservedQueries } from '../../services/cache/removeUnobservedQueries';
 import { requestConfirmation } from '../../state/dialogStore';
 import { showToast } from '../../state/toastStore';
 
@@ -8,6 +9,7 @@ export default function useBlockUser({ onBlocked }) {
   const mutation = useMutation({
     mutationFn: (user) => blockUser(user.id),
     onSuccess(result, user) {
+      removeUnobservedQueries();
       showToast(`You blocked ${user.displayName}`);
       onBlocked();
     },

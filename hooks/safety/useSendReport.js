@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { createReport } from '../../services/api/safety';
+import { removeUnobservedQueries } from '../../services/cache/removeUnobservedQueries';
 import { showToast } from '../../state/toastStore';
 
 /** The mutation takes the report form's values, and joins `category` and `details` into the reason. */
@@ -7,7 +8,11 @@ export default function useSendReport({ targetKind, targetId }) {
   return useMutation({
     mutationFn: ({ category, details, shouldBlock }) =>
       createReport({ targetKind, targetId, shouldBlock, reason: details ? `${category}: ${details}` : category }),
-    onSuccess: (report, { shouldBlock }) =>
-      showToast(shouldBlock ? 'Reported and blocked. Thank you.' : 'Report sent. Thank you.'),
+    onSuccess(report, { shouldBlock }) {
+      if (shouldBlock) {
+        removeUnobservedQueries();
+      }
+      showToast(shouldBlock ? 'Reported and blocked. Thank you.' : 'Report sent. Thank you.');
+    },
   });
 }

@@ -9,7 +9,11 @@ function countBytes(text) {
   return new TextEncoder().encode(text).length;
 }
 
-function limitPages(data) {
+/** `meta.persistedItemCount` keeps only the last items of an array. */
+function limitData(data, { persistedItemCount }) {
+  if (persistedItemCount) {
+    return data.slice(-persistedItemCount);
+  }
   if (!data?.pageParams) {
     return data;
   }
@@ -18,7 +22,7 @@ function limitPages(data) {
 
 /** The format that `hydrate` reads. A restored query is invalidated, so it refetches when a screen shows it. */
 function serialiseQuery({ queryKey, queryHash, queryType, meta, state }) {
-  const restoredState = { ...state, data: limitPages(state.data), status: 'success', isInvalidated: true };
+  const restoredState = { ...state, data: limitData(state.data, meta), status: 'success', isInvalidated: true };
   const noFailure = { error: null, fetchFailureCount: 0, fetchFailureReason: null, fetchMeta: null };
   return JSON.stringify({ queryKey, queryHash, queryType, meta, state: { ...restoredState, ...noFailure } });
 }
@@ -75,8 +79,14 @@ export function createQueryPersister(queryClient, accountId) {
     const { data, error } = query.state;
     const entry = entries.get(query.queryHash);
 
-    if (type === 'removed' || error?.status === 404 || data === undefined) {
+    if (type === 'removed' || data === undefined) {
       deleteQuery(query);
+    } else if (error?.status === 404) {
+      deleteQuery(query);
+      // The query still holds `data`, which would show again once a network failure replaces the 404.
+      if (query.getObserversCount() === 0) {
+        queryCache.remove(query);
+      }
     } else if (action?.type === 'success' || type === 'observerAdded') {
       // Data from `setQueryData` can precede the observer that brings `meta`.
       if (entry?.data === data) {

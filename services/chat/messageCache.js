@@ -46,7 +46,7 @@ export function getMessagesQueryOptions(conversationId) {
     staleTime: 0,
     // Structural sharing compares by index, so it would copy every message when older ones are prepended.
     structuralSharing: false,
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, persistedItemCount: RETAINED_MESSAGE_COUNT },
   };
 }
 

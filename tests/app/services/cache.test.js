@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { createQueryPersister } from '../../../services/cache/createQueryPersister';
+import { removeUnobservedQueries } from '../../../services/cache/removeUnobservedQueries';
 import { CACHE_LIMITS } from '../../../services/cache/selectEvictions';
 import { startCache } from '../../../services/cache/startCache';
 import { RefusalError } from '../../../services/errors';
@@ -91,6 +92,30 @@ test.each([
   expect(await readAfterRestart(['session', 1])).toBe(expectedData);
 });
 
+test('removes a query from memory when the screen that got its 404 closes', async () => {
+  const client = await startClient();
+  await fetchData(client, ['session', 1], 'Azul');
+  const unsubscribe = observeQuery(client, ['session', 1]);
+  const queryFn = () => Promise.reject(new RefusalError({ status: 404 }));
+  await client.prefetchQuery({ queryKey: ['session', 1], queryFn, meta });
+
+  unsubscribe();
+
+  expect(client.getQueryData(['session', 1])).toBeUndefined();
+});
+
+test('stores only the last meta.persistedItemCount items', async () => {
+  const client = await startClient();
+
+  await client.fetchQuery({
+    queryKey: ['messages'],
+    queryFn: () => [1, 2, 3],
+    meta: { ...meta, persistedItemCount: 2 },
+  });
+
+  expect(await readAfterRestart(['messages'])).toEqual([2, 3]);
+});
+
 test('shows another account nothing', async () => {
   await fetchData(await startClient('mira'), ['plans'], ['Azul']);
 
@@ -150,6 +175,32 @@ describe('limits', () => {
     await fetchData(client, ['collection'], 'a'.repeat(CACHE_LIMITS.rowByteCount));
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('removeUnobservedQueries', () => {
+  afterEach(() => queryClient.clear());
+
+  test.each([
+    ['removes', 'map', undefined],
+    ['removes', 'messages', undefined],
+    ['keeps', 'collection', 'data'],
+  ])('%s an unobserved %s query', async (action, resource, expectedData) => {
+    await fetchData(queryClient, [resource], 'data');
+
+    removeUnobservedQueries();
+
+    expect(queryClient.getQueryData([resource])).toBe(expectedData);
+  });
+
+  test('keeps a query that a screen observes', async () => {
+    await fetchData(queryClient, ['map'], 'data');
+    const unsubscribe = observeQuery(queryClient, ['map']);
+
+    removeUnobservedQueries();
+
+    expect(queryClient.getQueryData(['map'])).toBe('data');
+    unsubscribe();
   });
 });
 
