@@ -1,13 +1,24 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
+
+// Each new message rebuilds every row, and date parsing dominates that in a long conversation.
+const timesByMessage = new WeakMap();
+
+function getMessageTimes(message) {
+  if (!timesByMessage.has(message)) {
+    const createdAtMs = Date.parse(message.createdAt);
+    timesByMessage.set(message, { createdAtMs, dayStartMs: startOfDay(createdAtMs).getTime() });
+  }
+  return timesByMessage.get(message);
+}
 
 function belongToOneGroup(row, nextRow) {
   return (
     Boolean(row?.senderId) &&
     row.senderId === nextRow?.senderId &&
-    isSameDay(row.message.createdAt, nextRow.message.createdAt) &&
-    Date.parse(nextRow.message.createdAt) - Date.parse(row.message.createdAt) <= MAX_GROUP_INTERVAL_MS
+    row.times.dayStartMs === nextRow.times.dayStartMs &&
+    nextRow.times.createdAtMs - row.times.createdAtMs <= MAX_GROUP_INTERVAL_MS
   );
 }
 
@@ -22,12 +33,13 @@ export function buildMessageRows({ messages, entries, accountId, readPositions }
     key: message.sender?.id === accountId ? message.clientId : message.id,
     senderId: message.sender?.id,
     message,
+    times: getMessageTimes(message),
     entry: entries.find((entry) => entry.messageId === message.id),
   }));
   // The echo of a sent message arrives before its ack removes the entry.
   const unsentRows = entries
     .filter((entry) => entry.kind === 'message' && !storedClientIds.has(entry.id))
-    .map((entry) => ({ key: entry.id, senderId: accountId, message: entry, entry }));
+    .map((entry) => ({ key: entry.id, senderId: accountId, message: entry, times: getMessageTimes(entry), entry }));
 
   return [...storedRows, ...unsentRows].map((row, index, rows) => {
     const { key, senderId, message, entry } = row;
@@ -41,7 +53,7 @@ export function buildMessageRows({ messages, entries, accountId, readPositions }
       message,
       entry,
       isOwn,
-      isDayStart: !previousRow || !isSameDay(previousRow.message.createdAt, message.createdAt),
+      isDayStart: previousRow?.times.dayStartMs !== row.times.dayStartMs,
       isGroupStart: !belongToOneGroup(previousRow, row),
       isGroupEnd,
       readerCount: readers.length,

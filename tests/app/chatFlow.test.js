@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import useSignOut from '../../hooks/auth/useSignOut';
 import { useDialogStore } from '../../state/dialogStore';
@@ -16,7 +16,7 @@ beforeAll(async () => {
 afterAll(() => backend.close());
 
 /** Renders the app on a direct conversation in which the other player sent `text`. */
-async function openConversation(text) {
+async function openConversation(text, adapters) {
   const player = await createPlayer(backend);
   const chat = await createPeerChat(backend, player);
   await chat.sendTexts([text]);
@@ -24,7 +24,7 @@ async function openConversation(text) {
   await secureStorage.setItem('tablemoot.credentials', JSON.stringify(player.credentials));
   onlineManager.setOnline(true);
 
-  renderApp({ backend, adapters: { secureStorage } });
+  renderApp({ backend, adapters: { secureStorage, ...adapters } });
   await userEvent.press(await screen.findByRole('tab', { name: /Inbox/ }));
   await pressButton(/^Test Player · 1 unread/);
   return chat;
@@ -51,6 +51,16 @@ test('a web address in a message opens in the browser', async () => {
   await userEvent.press(await screen.findByRole('link', { name: 'example.com/azul' }));
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/azul');
+});
+
+test('Copy puts the text of a message on the clipboard', async () => {
+  const clipboard = { copyText: jest.fn() };
+  await openConversation('Rules: example.com/azul', { clipboard });
+  fireEvent(await screen.findByRole('link', { name: 'example.com/azul' }), 'longPress');
+
+  await pressButton('Copy');
+
+  expect(clipboard.copyText).toHaveBeenCalledWith('Rules: example.com/azul');
 });
 
 test('signing out warns about an unsent message', async () => {
