@@ -1,9 +1,10 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '../state/toastStore';
-import { RefusalError } from './errors';
+import { NetworkError, RefusalError } from './errors';
 
 const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
+const UNREACHABLE_REFETCH_INTERVAL_MS = 15_000;
 
 /** Marks every query stale, so the mounted ones refetch. A query opts out with `meta: {isIndependent: true}`. */
 export function refreshScreens() {
@@ -36,6 +37,8 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: STALE_TIME_MS,
       retry: (failureCount, error) => !(error instanceof RefusalError) && failureCount < MAX_RETRY_COUNT,
+      // A poor connection recovers without an online event.
+      refetchInterval: (query) => query.state.error instanceof NetworkError && UNREACHABLE_REFETCH_INTERVAL_MS,
     },
     // Offline, a mutation fails at once instead of waiting unseen.
     mutations: { networkMode: 'always' },

@@ -5,6 +5,7 @@ import { fetchOlderMessages, getMessagesQueryOptions, trimMessages } from '../..
 import { useOutboxStore } from '../../state/outboxStore';
 import { buildMessageRows } from '../../utils/messageRows';
 import useViewerId from '../useViewerId';
+import useIsServerUnreachable from '../useIsServerUnreachable';
 import useMarkRead from './useMarkRead';
 
 /** The rows of the conversation on screen, which it marks as read. `olderMessages.mutate()` prepends a page. */
@@ -17,16 +18,17 @@ export default function useMessageRows(conversation) {
     mutationFn: () => fetchOlderMessages(id),
     meta: { skipsInvalidation: true, showsOwnError: true },
   });
-  const { data: messages, isPaused } = messagesQuery;
+  const { data: messages, isPaused, errorUpdateCount } = messagesQuery;
+  const isUnreachable = useIsServerUnreachable() || isPaused || errorUpdateCount > 0;
 
   useEffect(() => () => trimMessages(id), [id]);
   useMarkRead(conversation, messages?.at(-1)?.sequence ?? 0);
 
   const rows = useMemo(() => {
-    // Offline with no cached history, the Inbox's last message is all that is known.
-    const fallbackMessages = isPaused && lastMessage ? [lastMessage] : [];
+    // With no cached history and no response, the Inbox's last message is all that is known.
+    const fallbackMessages = isUnreachable && lastMessage ? [lastMessage] : [];
     return buildMessageRows({ messages: messages ?? fallbackMessages, entries, accountId, readPositions });
-  }, [messages, isPaused, lastMessage, entries, accountId, readPositions]);
+  }, [messages, isUnreachable, lastMessage, entries, accountId, readPositions]);
 
   return { rows, messagesQuery, olderMessages, hasOlderMessages: messages?.[0]?.sequence > 1 };
 }

@@ -36,6 +36,8 @@ export function watchChatEvents(accountId) {
       emitSocketEvent('push:register').catch(() => {});
       // Events are delivered at most once, so anything may have been missed.
       CHAT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      // An accepted handshake shows that an outage or a suspension is over.
+      queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' });
     },
     connect_error(refusal) {
       // The profile query's refusal shows the suspension screen.
