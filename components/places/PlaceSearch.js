@@ -58,7 +58,7 @@ export default function PlaceSearch({ placeholder = 'Town or city', onSelect }) 
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
         {text.trim() ? (
-          <QueryBoundary query={placesQuery} isCompact skeleton={<Skeleton heights={[48, 48, 48]} />}>
+          <QueryBoundary query={placesQuery} isCompact skeleton={<Skeleton heights={[48, 48, 48]} isPadded={false} />}>
             {({ items }) => <PlaceResults places={items} onSelect={onSelect} />}
           </QueryBoundary>
         ) : (

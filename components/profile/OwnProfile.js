@@ -52,7 +52,7 @@ export default function OwnProfile() {
   return (
     <ScrollContent query={{ refetch }}>
       <ProfileHeader user={accountQuery.data} />
-      <QueryBoundary query={recordQuery} isCompact skeleton={<Skeleton heights={[72, 110]} />}>
+      <QueryBoundary query={recordQuery} isCompact skeleton={<Skeleton heights={[72, 110]} isPadded={false} />}>
         {(record) => <TotalsStrip totals={record.stats} />}
       </QueryBoundary>
       {shelfItems && <OwnShelf items={shelfItems} totalCount={itemCount} />}

@@ -22,7 +22,7 @@ function HeadToHeadSheet({ opponent, filters, onClose }) {
 
   return (
     <Sheet title={`You vs ${opponent.displayName}`} onClose={onClose}>
-      <QueryBoundary query={headToHeadQuery} isCompact skeleton={<Skeleton heights={[72, 48, 48]} />}>
+      <QueryBoundary query={headToHeadQuery} isCompact skeleton={<Skeleton heights={[72, 48, 48]} isPadded={false} />}>
         {(headToHead) => <HeadToHead opponent={opponent} headToHead={headToHead} />}
       </QueryBoundary>
       <Button label="View profile" variant="secondary" onPress={openProfile} />

@@ -8,7 +8,7 @@ import Typography from './Typography';
 /** A tinted notice with an opaque base, so that it can float over the map. `action` is an optional `{label, onPress}`. */
 export default function Banner({ icon, message, color = colors.notice, action, isFullWidth = false }) {
   return (
-    <View role="status" style={[styles.base, !isFullWidth && styles.rounded]}>
+    <View role="status" style={[styles.base, isFullWidth ? styles.fullWidth : styles.rounded]}>
       <Row style={[styles.content, isFullWidth && styles.centred, { backgroundColor: withOpacity(color, 0.13) }]}>
         <Icon name={icon} size={18} color={color} />
         <Typography variant="captionStrong" color={color} style={!isFullWidth && styles.message}>
@@ -26,6 +26,7 @@ export default function Banner({ icon, message, color = colors.notice, action, i
 
 const styles = StyleSheet.create({
   base: { backgroundColor: colors.page },
+  fullWidth: { marginBottom: spacing.xs },
   rounded: { borderRadius: radii.control, overflow: 'hidden' },
   content: { paddingHorizontal: spacing.md, paddingVertical: spacing.md - 2 },
   centred: { justifyContent: 'center', paddingVertical: spacing.sm },

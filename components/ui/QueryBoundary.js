@@ -7,7 +7,7 @@ export function hasContent(query) {
 }
 
 /** Renders `children(data)`, or the state that explains why there is none: loading, offline, not available or failed. */
-export default function QueryBoundary({ query, skeleton = <Skeleton />, isCompact, children }) {
+export default function QueryBoundary({ query, skeleton = <Skeleton />, notAvailableAction, isCompact, children }) {
   if (hasContent(query)) {
     return children(query.data);
   }
@@ -17,6 +17,7 @@ export default function QueryBoundary({ query, skeleton = <Skeleton />, isCompac
         icon="eye-off"
         title="Not available"
         message="It may be private, or it may have been removed."
+        action={notAvailableAction}
         isCompact={isCompact}
       />
     );

@@ -66,7 +66,7 @@ test('the detail screens meet WCAG A and AA', async ({ demo, openApp }) => {
 
   for (const path of paths) {
     await page.goto(process.env.PREVIEW_URL + path);
-    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
     await expectNoViolations(page, path);
   }
 });
