@@ -8,10 +8,17 @@ import Column from '../ui/Column';
 import EmptyState from '../ui/EmptyState';
 import QueryList from '../ui/QueryList';
 import Row from '../ui/Row';
+import Typography from '../ui/Typography';
 
 function InvitationCard({ session }) {
+  const host = session.attendeePreview.find(({ id }) => id === session.hostUserId);
   return (
     <Column style={styles.card}>
+      {host && (
+        <Typography variant="captionStrong" color={colors.secondary} numberOfLines={1} style={styles.inviter}>
+          {host.displayName} invited you
+        </Typography>
+      )}
       <SessionCard session={session} />
       {/* The key discards the buttons' mutation state when the list recycles this row. */}
       <Row key={session.id} isWrapping style={styles.actions}>
@@ -36,6 +43,7 @@ export default function InvitationList() {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.inset },
+  inviter: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   actions: { padding: spacing.md - 2 },
   button: { flexGrow: 1 },
 });
