@@ -7,7 +7,7 @@ import Section from '../ui/Section';
 import Typography from '../ui/Typography';
 
 const SKIP_REASONS = [
-  { field: 'duplicateCount', icon: 'content-duplicate', title: 'Already on your shelf' },
+  { field: 'duplicateCount', icon: 'content-duplicate', title: 'Duplicates' },
   { field: 'expansionCount', icon: 'puzzle', title: 'Expansions' },
   { field: 'notOwnedCount', icon: 'heart-outline', title: 'Not marked as owned' },
 ];
