@@ -1,13 +1,13 @@
 import { colors } from '../../styles/tokens';
 import ListRow from '../ui/ListRow';
 
-export default function DisputeList({ disputes }) {
+export default function DisputeList({ session: { disputes, hostUserId } }) {
   return disputes.map(({ user, reason }) => (
     <ListRow
       key={user.id}
       icon="flag"
       iconColor={colors.danger}
-      title={`Disputed by ${user.displayName}`}
+      title={`${user.id === hostUserId ? 'Reopened' : 'Disputed'} by ${user.displayName}`}
       subtitle={reason}
     />
   ));

@@ -10,6 +10,7 @@ import Tag from '../ui/Tag';
 import Typography from '../ui/Typography';
 import UserRow from '../ui/UserRow';
 import DisputeList from './DisputeList';
+import ReopenResultsButton from './ReopenResultsButton';
 import { formatAttendeeName, formatResultsDeadline, RESULT_TAGS } from './resultLabels';
 
 const COLLAPSED_ROW_COUNT = 8;
@@ -66,7 +67,7 @@ export default function ResultsCard({ session }) {
           {getStatusText(session, now)}
         </Typography>
       </Column>
-      <DisputeList disputes={session.disputes} />
+      <DisputeList session={session} />
       <CollapsedList
         items={attendees}
         collapsedCount={COLLAPSED_ROW_COUNT}
@@ -80,6 +81,7 @@ export default function ResultsCard({ session }) {
           />
         )}
       />
+      {session.isHost && session.canDisputeResults && !session.isDisputed && <ReopenResultsButton session={session} />}
     </Card>
   );
 }

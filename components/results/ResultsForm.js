@@ -38,14 +38,14 @@ export default function ResultsForm({ session, attendees, mutation, onSaved }) {
 
   return (
     <FormScreen
-      title="Record results"
+      title={session.isDisputed ? 'Correct results' : 'Record results'}
       submitLabel="Save results"
       onSubmit={submitForm}
       isSubmitting={mutation.isPending}
     >
       <Column gap="md">
         <SessionSummary session={session} />
-        <DisputeList disputes={session.disputes} />
+        <DisputeList session={session} />
         <Row isWrapping>
           {SHORTCUTS.map(({ result, label }) => (
             <Chip key={result} label={label} onPress={() => setEveryResult(result)} />

@@ -17,7 +17,7 @@ function formatAttendeeCounts({ attendees, goingCount, waitlistCount }) {
 export default function AttendeeLinks({ session }) {
   const navigation = useNavigation();
   const openScreen = (routeName) => navigation.push(routeName, { sessionId: session.id });
-  if (!session.canViewGames || session.status !== 'scheduled') {
+  if (!session.canViewGames || session.status !== 'scheduled' || session.resultsSavedAt) {
     return null;
   }
 

@@ -39,8 +39,8 @@ export default function SessionMenu({ session }) {
       session.canRecordResults && { label: 'Edit session', icon: 'pencil', onPress: () => openScreen('EditSession') },
     session.canDisputeResults &&
       !session.canConfirmResults &&
-      !session.canRecordResults && {
-        label: session.isHost ? 'Fix a mistake' : 'Dispute results',
+      !session.isHost && {
+        label: 'Dispute results',
         icon: 'flag',
         onPress: () => openScreen('DisputeResults'),
       },

@@ -9,6 +9,6 @@ export function useConfirmResults(sessionId) {
   return useSessionMutation((revision) => resultsApi.confirmResults(sessionId, { revision }));
 }
 
-export function useDisputeResults(sessionId) {
-  return useSessionMutation((body) => resultsApi.disputeResults(sessionId, body));
+export function useDisputeResults(sessionId, options) {
+  return useSessionMutation((body) => resultsApi.disputeResults(sessionId, body), options);
 }

@@ -13,17 +13,7 @@ import useSession from '../../hooks/sessions/useSession';
 import useFormSubmission from '../../hooks/useFormSubmission';
 import { colors } from '../../styles/tokens';
 
-const GUEST_TEXTS = {
-  title: 'Dispute results',
-  submitLabel: 'Send dispute',
-  notice: 'The host can then correct the results, and the 48 hours start again.',
-};
-
-const HOST_TEXTS = {
-  title: 'Fix a mistake',
-  submitLabel: 'Reopen results',
-  notice: 'You can then correct the results, and everyone confirms again.',
-};
+const TITLE = 'Dispute results';
 
 function DisputeForm({ session }) {
   const navigation = useNavigation();
@@ -32,16 +22,10 @@ function DisputeForm({ session }) {
     resolver: zodResolver(disputeResultsSchema),
     defaultValues: { revision: session.resultsRevision, reason: '' },
   });
-  const submitForm = useFormSubmission({
-    form,
-    mutation: disputeResults,
-    onSaved: () =>
-      session.isHost ? navigation.replace('RecordResults', { sessionId: session.id }) : navigation.goBack(),
-  });
-  const { title, submitLabel, notice } = session.isHost ? HOST_TEXTS : GUEST_TEXTS;
+  const submitForm = useFormSubmission({ form, mutation: disputeResults, onSaved: () => navigation.goBack() });
 
   return (
-    <FormScreen title={title} submitLabel={submitLabel} onSubmit={submitForm} isSubmitting={disputeResults.isPending}>
+    <FormScreen title={TITLE} submitLabel="Send dispute" onSubmit={submitForm} isSubmitting={disputeResults.isPending}>
       <SessionSummary session={session} />
       <FormField
         form={form}
@@ -53,7 +37,11 @@ function DisputeForm({ session }) {
         maxLength={MAX_DISPUTE_REASON_LENGTH}
         multiline
       />
-      <Banner icon="information" color={colors.info} message={notice} />
+      <Banner
+        icon="information"
+        color={colors.info}
+        message="The host can then correct the results, and the 48 hours start again."
+      />
     </FormScreen>
   );
 }
@@ -61,7 +49,7 @@ function DisputeForm({ session }) {
 export default function DisputeResultsScreen({ route }) {
   const sessionQuery = useSession(route.params.sessionId);
   return (
-    <QueryScreen query={sessionQuery} title={GUEST_TEXTS.title}>
+    <QueryScreen query={sessionQuery} title={TITLE}>
       {(session) => <DisputeForm session={session} />}
     </QueryScreen>
   );

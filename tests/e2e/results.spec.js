@@ -85,3 +85,15 @@ test('a dispute lets the host correct the results', async ({ backend, openApp })
   await expect(getVisibleText(hostPage, 'Not final yet')).toBeVisible();
   await expect(getVisibleText(hostPage, 'Draw')).toHaveCount(2);
 });
+
+test('the host fixes a mistake in saved results', async ({ backend, openApp }) => {
+  const { host, path } = await createSavedSession(backend);
+  const page = await openApp({ player: host, path });
+  await pressButton(page, 'Fix a mistake');
+  await pressButton(page, 'Reopen results');
+  await pickResult(page, { rowIndex: 0, label: 'Draw' });
+  await pressButton(page, 'Save results');
+
+  await expect(getVisibleText(page, 'Not final yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Draw')).toBeVisible();
+});
