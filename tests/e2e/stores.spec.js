@@ -1,4 +1,4 @@
-import { createStoreWithOwner } from '../../backend/tests/support/community.js';
+import { buildStore, createStoreWithOwner } from '../../backend/tests/support/community.js';
 import { createPlayer } from '../../backend/tests/support/players.js';
 import { completeProfileSetup, getVisibleText, pressButton, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -15,6 +15,21 @@ test('a new store account goes through Store Setup to its Store Page', async ({ 
 
   await expect(page.getByRole('heading', { name: 'Meeple House' })).toBeVisible();
   await expect(getVisibleText(page, 'Not verified yet')).toBeVisible();
+});
+
+test('Store Setup opens the Store Page without an error when the store already exists', async ({
+  backend,
+  openApp,
+}) => {
+  const owner = await createPlayer(backend, { accountType: 'store' });
+  const page = await openApp({ player: owner });
+  await fillStoreForm(page, { name: 'Meeple House' });
+  await owner.post('/stores', buildStore({ name: 'Meeple House' }));
+
+  await pressButton(page, 'Create store page');
+
+  await page.getByRole('heading', { name: 'Meeple House' }).waitFor();
+  expect(await getVisibleText(page, 'You already have a store').count()).toBe(0);
 });
 
 test('an unfinished Store Setup resumes at launch and can switch to a player account', async ({ backend, openApp }) => {
