@@ -47,9 +47,10 @@ export function formatDeviceStart({ startAt, startLocal }) {
 }
 
 /** "Starts in 4 hours", "Happening now" or "Ended 2 days ago". */
-export function formatProgress({ startAt, endAt }, now) {
+export function formatProgress({ startAt, endAt, isCompetitionRunning }, now) {
   if (now < new Date(startAt)) {
     return `Starts in ${formatDistanceStrict(startAt, now)}`;
   }
-  return now < new Date(endAt) ? 'Happening now' : `Ended ${formatDistanceStrict(endAt, now)} ago`;
+  const isRunning = isCompetitionRunning || now < new Date(endAt);
+  return isRunning ? 'Happening now' : `Ended ${formatDistanceStrict(endAt, now)} ago`;
 }

@@ -45,6 +45,9 @@ export function formatOutstandingTables({ outstandingTableNumbers: tableNumbers 
 }
 
 export function formatCheckInProgress({ activePlayerCount, registrationCount, suggestedRoundCount }) {
+  if (registrationCount === 0) {
+    return 'Waiting for the first player to register';
+  }
   return joinParts(
     `${activePlayerCount} of ${registrationCount} checked in`,
     registrationCount >= 2 && `${formatCount(suggestedRoundCount, 'round')} suggested`,

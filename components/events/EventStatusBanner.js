@@ -12,6 +12,9 @@ function getBannerProps(event, now) {
   if (status === 'past') {
     return { icon: 'flag-checkered', color: colors.secondary, message: 'This event has ended' };
   }
+  if (status === 'running' && event.isOrganiser) {
+    return null;
+  }
   if (viewerRegistration === 'removed') {
     return { icon: 'account-remove', color: colors.danger, message: 'The organiser removed your entry' };
   }
