@@ -3,7 +3,7 @@ import { createPlayer } from '../../backend/tests/support/players.js';
 import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
 import { getVisibleText, openTab, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { restartOffline } from './support/offline.js';
+import { readDeviceStorage, restartOffline } from './support/offline.js';
 
 /** Opens Plans and then the session's detail, so that both are cached. */
 async function openSessionFromPlans(page) {
@@ -46,6 +46,19 @@ test('a session that is no longer available leaves the cache', async ({ backend,
   await restartOffline(page, path);
 
   await expect(getVisibleText(page, 'No connection')).toBeVisible();
+});
+
+test('a block removes the host’s session from the cache', async ({ backend, openApp }) => {
+  const { host, session, path } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: await createPlayer(backend), path });
+  await expect.poll(() => readDeviceStorage(page)).toContain(session.id);
+  await page.goto(`${process.env.PREVIEW_URL}/users/${host.id}`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Block');
+
+  await pressButton(page.getByRole('dialog', { name: 'Block Test Player?' }), 'Block');
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(session.id);
 });
 
 test("an offline start keeps the server's time when the device's clock differs", async ({ backend, openApp }) => {

@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { createDirectChat } from '../../backend/tests/support/chat.js';
 import { createPlayer } from '../../backend/tests/support/players.js';
 import { getVisibleText, openTab, pressButton } from './support/actions.js';
+import { getMessageInput } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
+import { readDeviceStorage } from './support/offline.js';
 
 test('Settings saves the location sharing choice', async ({ backend, openApp }) => {
   const player = await createPlayer(backend);
@@ -57,6 +60,27 @@ test('deleting the account returns to Welcome', async ({ backend, openApp }) => 
 
   await expect(page.getByLabel('Email address')).toBeVisible();
   expect((await player.get('/me')).status).toBe(401);
+});
+
+test('deletion erases a draft when the sign-out precedes its response', async ({ backend, openApp }) => {
+  const chat = await createDirectChat(backend);
+  const page = await openApp({ player: chat.sender, path: chat.path });
+  await getMessageInput(page).fill('Private draft');
+  await page.goto(`${process.env.PREVIEW_URL}/settings`);
+  await pressButton(page, /^Delete account/);
+  await pressButton(page, 'Delete my account');
+  await page.route(`${backend.url}/me`, async (route) => {
+    if (route.request().method() !== 'DELETE') {
+      return route.continue();
+    }
+    const response = await route.fetch();
+    await page.getByLabel('Email address').waitFor();
+    return route.fulfill({ response });
+  });
+
+  await pressButton(page, 'Delete for good');
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Private draft');
 });
 
 test('Welcome shows the guidelines and the support address', async ({ openApp }) => {

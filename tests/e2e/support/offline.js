@@ -14,3 +14,8 @@ export async function restartOffline(page, path = '/') {
   await context.setOffline(true);
   await page.goto(process.env.PREVIEW_URL + path);
 }
+
+/** Resolves to everything that the page's device has stored, as one string. */
+export function readDeviceStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
