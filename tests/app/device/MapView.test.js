@@ -3,6 +3,7 @@ import { createRef } from 'react';
 import { Platform, Text } from 'react-native';
 import NativeMapView, { Circle, Marker } from 'react-native-maps';
 import MapView from '../../../device/MapView';
+import { finishMapLoading, getNativeMap } from '../support/nativeMap';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
 
@@ -37,18 +38,11 @@ function buildMarker(overrides) {
   };
 }
 
-const getNativeMap = () => screen.UNSAFE_getByType(NativeMapView);
 const getMarkerProps = () => screen.UNSAFE_getByType(Marker).props;
-
-function finishLoading() {
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
-  const hostMap = getNativeMap().find((node) => typeof node.type === 'string' && node.props.onMapReady);
-  fireEvent(hostMap, 'mapReady', { nativeEvent: {} });
-}
 
 function renderLoadedMap(props) {
   render(<MapView initialRegion={REGION} {...props} />);
-  finishLoading();
+  finishMapLoading();
 }
 
 function settleAt(nativeRegion, details = { isGesture: false }) {
@@ -69,7 +63,7 @@ test('applies a region that was requested before the map was ready', () => {
   render(<MapView ref={ref} initialRegion={REGION} />);
 
   ref.current.animateToRegion({ ...REGION, lat: 40 });
-  finishLoading();
+  finishMapLoading();
 
   expect(animateToNativeRegion.mock.calls).toEqual([[{ ...NATIVE_REGION, latitude: 40 }, 0]]);
 });
