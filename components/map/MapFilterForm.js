@@ -1,11 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { GAME_TYPE_OPTIONS } from '../../constants/gameTypes';
 import { DATE_PRESET_OPTIONS, PIN_KIND_OPTIONS } from '../../constants/mapFilters';
 import { useDevice } from '../../context/DeviceContext';
 import useNow from '../../hooks/useNow';
 import { DEFAULT_MAP_FILTERS } from '../../state/mapStore';
+import { spacing } from '../../styles/tokens';
 import ChipGroup from '../form/ChipGroup';
 import Field from '../form/Field';
 import Button from '../ui/Button';
@@ -47,34 +49,44 @@ function DateFilter({ dates, onChange }) {
   );
 }
 
+/** For a tall `Sheet`: the fields scroll above the buttons. */
 export default function MapFilterForm({ initialFilters, onApply }) {
   const [filters, setFilters] = useState(initialFilters);
   const createSetter = (name) => (value) => setFilters((current) => ({ ...current, [name]: value }));
 
   return (
     <>
-      <RadiusSlider value={filters.radiusKm} onChange={createSetter('radiusKm')} />
-      <Field label="Show">
-        <ChipGroup
-          isMultiple
-          label="Show"
-          options={PIN_KIND_OPTIONS}
-          value={filters.kinds}
-          onChange={createSetter('kinds')}
-        />
-      </Field>
-      <Field label="Game type">
-        <ChipGroup
-          isMultiple
-          label="Game type"
-          options={GAME_TYPE_OPTIONS}
-          value={filters.gameTypes}
-          onChange={createSetter('gameTypes')}
-        />
-      </Field>
-      <DateFilter dates={filters.dates} onChange={createSetter('dates')} />
-      <Button label="Show results" onPress={() => onApply(filters)} />
-      <Button variant="link" label="Clear filters" onPress={() => onApply(DEFAULT_MAP_FILTERS)} />
+      <ScrollView contentContainerStyle={styles.fields}>
+        <RadiusSlider value={filters.radiusKm} onChange={createSetter('radiusKm')} />
+        <Field label="Show">
+          <ChipGroup
+            isMultiple
+            label="Show"
+            options={PIN_KIND_OPTIONS}
+            value={filters.kinds}
+            onChange={createSetter('kinds')}
+          />
+        </Field>
+        <Field label="Game type">
+          <ChipGroup
+            isMultiple
+            label="Game type"
+            options={GAME_TYPE_OPTIONS}
+            value={filters.gameTypes}
+            onChange={createSetter('gameTypes')}
+          />
+        </Field>
+        <DateFilter dates={filters.dates} onChange={createSetter('dates')} />
+      </ScrollView>
+      <Row>
+        <Button variant="link" label="Clear filters" onPress={() => onApply(DEFAULT_MAP_FILTERS)} />
+        <Button label="Show results" onPress={() => onApply(filters)} style={styles.apply} />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  apply: { flex: 1 },
+});

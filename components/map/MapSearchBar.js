@@ -50,7 +50,7 @@ export default function MapSearchBar({ areaName }) {
         </Sheet>
       )}
       {openSheet === 'filters' && (
-        <Sheet title="Filters" onClose={closeSheet}>
+        <Sheet isTall title="Filters" onClose={closeSheet}>
           <MapFilterForm initialFilters={filters} onApply={applyFilters} />
         </Sheet>
       )}
