@@ -4,10 +4,8 @@ import { formatLocalDate } from '../../utils/timeFormats';
 import ChipGroup from '../form/ChipGroup';
 import Stepper from '../form/Stepper';
 import SwitchRow from '../form/SwitchRow';
-import { addWeeksToLocalTime } from './sessionFormValues';
+import { addWeeksToLocalTime, DEFAULT_RECURRENCE } from './sessionFormValues';
 import { formatInterval } from './sessionLabels';
-
-const DEFAULT_RECURRENCE = { intervalWeeks: 1, occurrenceCount: 4 };
 
 const INTERVAL_OPTIONS = Array.from({ length: MAX_INTERVAL_WEEKS }, (_, index) => ({
   value: index + 1,

@@ -3,6 +3,8 @@ import { getDefaultTimeRange } from '../form/TimeRangeFields';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
+export const DEFAULT_RECURRENCE = { intervalWeeks: 1, occurrenceCount: 4 };
+
 export function addWeeksToLocalTime(localTime, weekCount) {
   return toLocalTime(toEpochMs(localTime) + weekCount * WEEK_MS);
 }
@@ -47,16 +49,28 @@ export function getEditValues(session) {
   };
 }
 
-/** `session` on its next same weekday. A guest's copy omits the host's description and private address. */
+/** The first future time in the rhythm of `session` that follows all dates of its series that are not cancelled. */
+function getNextTimeRange(session, now) {
+  const intervalWeeks = session.intervalWeeks ?? 1;
+  const laterDates = session.otherDates.filter((date) => date.status !== 'cancelled' && date.startAt > session.startAt);
+  const lastDate = laterDates.at(-1) ?? session;
+  const elapsedIntervalCount = Math.floor((now - Date.parse(lastDate.startAt)) / (intervalWeeks * WEEK_MS));
+  const weekCount = (Math.max(0, elapsedIntervalCount) + 1) * intervalWeeks;
+  return {
+    startLocal: addWeeksToLocalTime(lastDate.startLocal, weekCount),
+    endLocal: addWeeksToLocalTime(lastDate.endLocal, weekCount),
+  };
+}
+
+/** A guest's copy omits the host's description, private address and recurrence. */
 export function getHostAgainValues(session, now) {
-  const weekCount = Math.max(1, Math.floor((now - Date.parse(session.startAt)) / WEEK_MS) + 1);
-  const { isHost, placeKind, description, requiresApproval } = session;
+  const { isHost, placeKind, description, requiresApproval, intervalWeeks } = session;
   return {
     ...getNewValues({ groupId: session.viewerGroupRole ? session.groupId : null }, now),
     ...getGameValues(session),
     ...((isHost || placeKind !== 'private') && getPlaceValues(session)),
     ...(isHost && { description, requiresApproval }),
-    startLocal: addWeeksToLocalTime(session.startLocal, weekCount),
-    endLocal: addWeeksToLocalTime(session.endLocal, weekCount),
+    ...(isHost && intervalWeeks && { recurrence: { ...DEFAULT_RECURRENCE, intervalWeeks } }),
+    ...getNextTimeRange(session, now),
   };
 }
