@@ -3,7 +3,7 @@ import { isCurrentCompetition } from './competitionProgress.js';
 import { canSeeEvent, selectEventCard } from './eventViews.js';
 import { IS_ENTRY } from './registrations.js';
 import { selectSessionCard } from './sessionViews.js';
-import { canSeeSession } from './visibility.js';
+import { canSeeSession, canSeeUser } from './visibility.js';
 
 function matchesView(view, now) {
   const conditionsByView = {
@@ -24,7 +24,12 @@ function getPaging({ view, after }) {
 export function listScheduledSessions(database, { viewerId, view, now, after, limit }) {
   const { order, isAfterCursor } = getPaging({ view, after });
   return database.queryRows(sql`
-    SELECT ${selectSessionCard(viewerId)} FROM (
+    SELECT ${selectSessionCard(viewerId)}, (
+      SELECT count(*) FROM attendances JOIN users ON users.id = attendances.user_id
+      WHERE sessions.host_id = ${viewerId} AND sessions.start_at > ${now}
+        AND attendances.session_id = sessions.id AND attendances.rsvp = 'requested' AND ${canSeeUser(viewerId)}
+    ) AS "requestCount"
+    FROM (
       SELECT sessions.* FROM attendances JOIN sessions ON sessions.id = attendances.session_id
       WHERE attendances.user_id = ${viewerId} AND NOT attendances.is_final AND ${matchesView(view, now)}
         AND ${canSeeSession(viewerId)} AND ${isAfterCursor}

@@ -1,4 +1,5 @@
 import { useApproveAttendee, useRemoveAttendee } from '../../hooks/sessions/sessionMutations';
+import { requestConfirmation } from '../../state/dialogStore';
 import JoinRequestRow from '../listings/JoinRequestRow';
 import Card from '../ui/Card';
 import Section from '../ui/Section';
@@ -12,6 +13,18 @@ export default function JoinRequests({ session }) {
     return null;
   }
 
+  async function confirmDecline(user) {
+    const dialog = {
+      title: `Decline ${user.displayName}?`,
+      message: 'They can’t ask again unless you invite them.',
+      confirmLabel: 'Decline',
+      isDestructive: true,
+    };
+    if (await requestConfirmation(dialog)) {
+      removeAttendee.mutate(user.id);
+    }
+  }
+
   return (
     <Section title={`Asking to join · ${users.length}`}>
       <Card>
@@ -19,8 +32,9 @@ export default function JoinRequests({ session }) {
           <JoinRequestRow
             key={user.id}
             user={user}
+            isBusy={approveAttendee.isPending || removeAttendee.isPending}
             onApprove={() => approveAttendee.mutate(user.id)}
-            onDecline={() => removeAttendee.mutate(user.id)}
+            onDecline={() => confirmDecline(user)}
           />
         ))}
       </Card>

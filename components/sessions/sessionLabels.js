@@ -30,7 +30,10 @@ export function getSessionTag(session, viewerId) {
     return getStatusTag(session);
   }
   if (session.hostUserId === viewerId) {
-    return { label: 'Hosting', color: colors.notice };
+    return {
+      label: session.requestCount > 0 ? formatCount(session.requestCount, 'request') : 'Hosting',
+      color: colors.notice,
+    };
   }
   if (session.viewerRsvp === 'waitlisted') {
     return { label: `Waitlist #${session.viewerWaitlistPosition}`, color: colors.secondary };

@@ -44,6 +44,14 @@ test('omits a session that the player left', async () => {
   assert.deepEqual(await listScheduleIds(guests[0], 'upcoming'), []);
 });
 
+test('counts open join requests for the host only', async () => {
+  const { host, guests } = await createSessionWithGuests(backend, { requiresApproval: true, guestCount: 2 });
+
+  const getRequestCount = async (player) => (await player.get('/me/schedule')).body.items[0].requestCount;
+
+  assert.deepEqual([await getRequestCount(host), await getRequestCount(guests[0])], [2, 0]);
+});
+
 test('refuses a malformed cursor', async () => {
   const player = await createPlayer(backend);
 
