@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, latitudeSchema, longitudeSchema, mediaUrlSchema } from './common.js';
 
 export const MAX_BIO_LENGTH = 300;
+export const MAX_HANDLE_LENGTH = 20;
 
 const HANDLE_MESSAGE = 'Use 3 to 20 letters, numbers or underscores';
 
@@ -9,7 +10,8 @@ export const handleSchema = z
   .string(HANDLE_MESSAGE)
   .trim()
   .toLowerCase()
-  .regex(/^[a-z0-9_]{3,20}$/, HANDLE_MESSAGE);
+  .max(MAX_HANDLE_LENGTH, HANDLE_MESSAGE)
+  .regex(/^[a-z0-9_]{3,}$/, HANDLE_MESSAGE);
 
 export const handleQuerySchema = z.object({ handle: handleSchema });
 

@@ -1,4 +1,7 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import useUploadAvatar from '../../hooks/profile/useUploadAvatar';
 import { colors } from '../../styles/tokens';
 import Field from '../form/Field';
@@ -11,25 +14,41 @@ import Row from '../ui/Row';
 const AVATAR_SIZE = 72;
 const DENIED_HINT = 'Photo access is off, so we’ll show your initials. You can allow it in your phone’s settings.';
 
+function AvatarPreview({ displayName, avatarUrl, upload }) {
+  // The server makes an upload public only once the profile is saved with it.
+  if (upload && upload.url === avatarUrl) {
+    return <Image source={{ uri: upload.localUri }} accessibilityLabel="Your new photo" style={styles.photo} />;
+  }
+  return avatarUrl || displayName.trim() ? (
+    <Avatar user={{ displayName, avatarUrl }} size={AVATAR_SIZE} />
+  ) : (
+    <IconTile icon="account" color={colors.link} size={AVATAR_SIZE} isRound />
+  );
+}
+
 export default function AvatarField({ form }) {
   const { field } = useController({ control: form.control, name: 'avatarUrl' });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   const uploadAvatar = useUploadAvatar();
+  const [upload, setUpload] = useState(null);
+
+  function handleUploadResult(result) {
+    if (result.url) {
+      setUpload(result);
+      field.onChange(result.url);
+    }
+  }
 
   return (
     <Field hint={uploadAvatar.data?.isDenied && DENIED_HINT}>
       <Row gap="md">
-        {field.value || displayName.trim() ? (
-          <Avatar user={{ displayName, avatarUrl: field.value }} size={AVATAR_SIZE} />
-        ) : (
-          <IconTile icon="account" color={colors.link} size={AVATAR_SIZE} isRound />
-        )}
+        <AvatarPreview displayName={displayName} avatarUrl={field.value} upload={upload} />
         <Button
           isCompact
           variant="secondary"
           label={field.value ? 'Change photo' : 'Add a photo'}
           isBusy={uploadAvatar.isPending}
-          onPress={() => uploadAvatar.mutate(undefined, { onSuccess: ({ url }) => url && field.onChange(url) })}
+          onPress={() => uploadAvatar.mutate(undefined, { onSuccess: handleUploadResult })}
         />
         {field.value && (
           <IconButton
@@ -43,3 +62,7 @@ export default function AvatarField({ form }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 },
+});

@@ -1,3 +1,4 @@
+import { MAX_HANDLE_LENGTH } from '@tablemoot/schemas/profile';
 import { useWatch } from 'react-hook-form';
 import useHandleAvailability from '../../hooks/profile/useHandleAvailability';
 import { colors } from '../../styles/tokens';
@@ -38,7 +39,7 @@ export default function IdentityFields({ form }) {
         icon="at"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={20}
+        maxLength={MAX_HANDLE_LENGTH}
         {...getHandleHint(isAvailable)}
       />
     </>

@@ -9,6 +9,7 @@ import HomeAreaField from '../../components/profile/HomeAreaField';
 import IdentityFields from '../../components/profile/IdentityFields';
 import useOwnProfile from '../../hooks/profile/useOwnProfile';
 import useSaveProfile from '../../hooks/profile/useSaveProfile';
+import { useIsUploadingAvatar } from '../../hooks/profile/useUploadAvatar';
 import useFormSubmission from '../../hooks/useFormSubmission';
 
 export default function EditProfileScreen({ navigation }) {
@@ -18,10 +19,16 @@ export default function EditProfileScreen({ navigation }) {
     defaultValues: { displayName, handle, avatarUrl, bio, homeLat, homeLng, homeAreaName },
   });
   const saveProfile = useSaveProfile();
+  const isUploadingAvatar = useIsUploadingAvatar();
   const submitForm = useFormSubmission({ form, mutation: saveProfile, onSaved: () => navigation.goBack() });
 
   return (
-    <FormScreen title="Edit profile" submitLabel="Save" onSubmit={submitForm} isSubmitting={saveProfile.isPending}>
+    <FormScreen
+      title="Edit profile"
+      submitLabel="Save"
+      onSubmit={submitForm}
+      isSubmitting={saveProfile.isPending || isUploadingAvatar}
+    >
       <FormSection title="You">
         <IdentityFields form={form} />
         <FormField

@@ -10,7 +10,9 @@ import IdentityFields from '../../components/profile/IdentityFields';
 import IconButton from '../../components/ui/IconButton';
 import { LOCATION_SHARING_OPTIONS } from '../../constants/locationSharing';
 import useSignOut from '../../hooks/auth/useSignOut';
+import useHandleSuggestion from '../../hooks/profile/useHandleSuggestion';
 import useSaveProfile from '../../hooks/profile/useSaveProfile';
+import { useIsUploadingAvatar } from '../../hooks/profile/useUploadAvatar';
 import useFormSubmission from '../../hooks/useFormSubmission';
 
 const ACCOUNT_TYPE_OPTIONS = [
@@ -23,8 +25,10 @@ const DEFAULT_VALUES = { displayName: '', handle: '', avatarUrl: null, accountTy
 export default function ProfileSetupScreen() {
   const form = useForm({ resolver: zodResolver(createProfileSchema), defaultValues: DEFAULT_VALUES });
   const saveProfile = useSaveProfile();
+  const isUploadingAvatar = useIsUploadingAvatar();
   const submitForm = useFormSubmission({ form, mutation: saveProfile });
   const signOut = useSignOut();
+  useHandleSuggestion(form);
 
   return (
     <FormScreen
@@ -32,7 +36,7 @@ export default function ProfileSetupScreen() {
       actions={<IconButton icon="logout" label="Sign out" onPress={signOut} />}
       submitLabel="Continue"
       onSubmit={submitForm}
-      isSubmitting={saveProfile.isPending}
+      isSubmitting={saveProfile.isPending || isUploadingAvatar}
     >
       <FormSection title="You">
         <IdentityFields form={form} />

@@ -1,6 +1,6 @@
-import { createPlayer } from '../../backend/tests/support/players.js';
+import { createAccount, createPlayer } from '../../backend/tests/support/players.js';
 import { createSessionWithGuests } from '../../backend/tests/support/sessions.js';
-import { completeProfileSetup, getVisibleText, openTab, pressButton, signIn } from './support/actions.js';
+import { choosePhoto, completeProfileSetup, getVisibleText, openTab, pressButton, signIn } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a new user signs in by code and sets up a profile', async ({ backend, openApp }) => {
@@ -11,6 +11,14 @@ test('a new user signs in by code and sets up a profile', async ({ backend, open
   await openTab(page, 'Profile');
 
   await expect(getVisibleText(page, '@nia · London')).toBeVisible();
+});
+
+test('Profile Setup previews a photo before it is saved', async ({ backend, openApp }) => {
+  const page = await openApp({ player: await createAccount(backend) });
+
+  await choosePhoto(page);
+
+  await expect(page.getByRole('img', { name: 'Your new photo' })).toHaveJSProperty('naturalWidth', 512);
 });
 
 test('Welcome offers a retry when the server is unreachable', async ({ openApp }) => {

@@ -1,3 +1,7 @@
+import { fileURLToPath } from 'node:url';
+
+const PHOTO_PATH = fileURLToPath(new URL('../../../assets/icon.png', import.meta.url));
+
 /** Presses the button named `name`: an exact string or a pattern. `scope` is a page or a locator. */
 export function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
@@ -18,6 +22,13 @@ export async function signIn(page, { backend, email }) {
   const codeInput = page.getByLabel('6-digit code');
   await codeInput.waitFor();
   await codeInput.fill(backend.inbox.listMails(email)[0].text.match(/\d{6}/)[0]);
+}
+
+export async function choosePhoto(page) {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a photo');
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles(PHOTO_PATH);
 }
 
 /** Picks the first result for `text` in the open place search. */

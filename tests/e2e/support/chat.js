@@ -1,8 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import { getHistory } from '../../../backend/tests/support/chat.js';
-import { pressButton } from './actions.js';
-
-const PHOTO_PATH = fileURLToPath(new URL('../../../assets/icon.png', import.meta.url));
+import { choosePhoto, pressButton } from './actions.js';
 
 export function getMessageInput(page) {
   return page.getByRole('textbox', { name: 'Message', exact: true });
@@ -14,10 +11,7 @@ export async function sendText(page, text) {
 }
 
 export async function sendPhoto(page) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles(PHOTO_PATH);
+  await choosePhoto(page);
   await pressButton(page, 'Send photo');
 }
 
