@@ -2,12 +2,13 @@ import { toEpochMs, toLocalTime } from './localTime';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
-function addWeeksToLocalTime(localTime, weekCount) {
+export function addWeeksToLocalTime(localTime, weekCount) {
   return toLocalTime(toEpochMs(localTime) + weekCount * WEEK_MS);
 }
 
-/** The wall-clock times of a session or event, moved on by whole weeks until they are after `now`. */
-export function getNextWeeklyTimeRange({ startAt, startLocal, endLocal }, now) {
-  const weekCount = Math.max(1, Math.floor((now - Date.parse(startAt)) / WEEK_MS) + 1);
+/** The wall-clock times of a session or event, moved on by `intervalWeeks` at least once and until after `now`. */
+export function getNextWeeklyTimeRange({ startAt, startLocal, endLocal }, now, intervalWeeks = 1) {
+  const intervalCount = Math.max(1, Math.floor((now - Date.parse(startAt)) / (intervalWeeks * WEEK_MS)) + 1);
+  const weekCount = intervalCount * intervalWeeks;
   return { startLocal: addWeeksToLocalTime(startLocal, weekCount), endLocal: addWeeksToLocalTime(endLocal, weekCount) };
 }

@@ -1,10 +1,11 @@
 import { MAX_INTERVAL_WEEKS, MAX_OCCURRENCE_COUNT, MIN_OCCURRENCE_COUNT } from '@tablemoot/schemas/sessions';
 import { useController, useWatch } from 'react-hook-form';
 import { formatLocalDate } from '../../utils/timeFormats';
+import { addWeeksToLocalTime } from '../../utils/weeklyTimes';
 import ChipGroup from '../form/ChipGroup';
 import Stepper from '../form/Stepper';
 import SwitchRow from '../form/SwitchRow';
-import { addWeeksToLocalTime, DEFAULT_RECURRENCE } from './sessionFormValues';
+import { DEFAULT_RECURRENCE } from './sessionFormValues';
 import { formatInterval } from './sessionLabels';
 
 const INTERVAL_OPTIONS = Array.from({ length: MAX_INTERVAL_WEEKS }, (_, index) => ({

@@ -31,10 +31,6 @@ export default function SessionPlaceRow({ session }) {
     );
   }
   const isPrivate = session.placeKind === 'private';
-  return (
-    <AddressRow
-      address={session.address}
-      subtitle={isPrivate ? 'Only those going see this address' : session.areaName}
-    />
-  );
+  const areaName = session.address.endsWith(session.areaName) ? undefined : session.areaName;
+  return <AddressRow address={session.address} subtitle={isPrivate ? 'Only those going see this address' : areaName} />;
 }

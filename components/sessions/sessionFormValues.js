@@ -1,13 +1,7 @@
-import { toEpochMs, toLocalTime } from '../../utils/localTime';
+import { getNextWeeklyTimeRange } from '../../utils/weeklyTimes';
 import { getDefaultTimeRange } from '../form/TimeRangeFields';
 
-const WEEK_MS = 7 * 24 * 3_600_000;
-
 export const DEFAULT_RECURRENCE = { intervalWeeks: 1, occurrenceCount: 4 };
-
-export function addWeeksToLocalTime(localTime, weekCount) {
-  return toLocalTime(toEpochMs(localTime) + weekCount * WEEK_MS);
-}
 
 function getPlaceValues({ placeKind, storeId, address, lat, lng }) {
   // A session keeps the address of a store that has since been deleted.
@@ -49,17 +43,10 @@ export function getEditValues(session) {
   };
 }
 
-/** The first future time in the rhythm of `session` that follows all dates of its series that are not cancelled. */
-function getNextTimeRange(session, now) {
-  const intervalWeeks = session.intervalWeeks ?? 1;
+/** The last date of the series of `session` that is not cancelled, or `session` itself. */
+function getLastDate(session) {
   const laterDates = session.otherDates.filter((date) => date.status !== 'cancelled' && date.startAt > session.startAt);
-  const lastDate = laterDates.at(-1) ?? session;
-  const elapsedIntervalCount = Math.floor((now - Date.parse(lastDate.startAt)) / (intervalWeeks * WEEK_MS));
-  const weekCount = (Math.max(0, elapsedIntervalCount) + 1) * intervalWeeks;
-  return {
-    startLocal: addWeeksToLocalTime(lastDate.startLocal, weekCount),
-    endLocal: addWeeksToLocalTime(lastDate.endLocal, weekCount),
-  };
+  return laterDates.at(-1) ?? session;
 }
 
 /** A guest's copy omits the host's description, private address and recurrence. */
@@ -71,6 +58,6 @@ export function getHostAgainValues(session, now) {
     ...((isHost || placeKind !== 'private') && getPlaceValues(session)),
     ...(isHost && { description, requiresApproval }),
     ...(isHost && intervalWeeks && { recurrence: { ...DEFAULT_RECURRENCE, intervalWeeks } }),
-    ...getNextTimeRange(session, now),
+    ...getNextWeeklyTimeRange(getLastDate(session), now, intervalWeeks ?? 1),
   };
 }
