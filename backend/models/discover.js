@@ -22,14 +22,14 @@ function selectMatchingGames(q) {
     WHERE ${matchesGameName(q)}`;
 }
 
-/** Up to `limit` matches of `q` from the trigram indexes. A user who matches several times is repeated. */
-export async function listMatchingUserIds(database, { q, limit }) {
+/** The matches of `q` from the trigram indexes, or null past `maxCount`. A user who matches several times is repeated. */
+export async function findMatchingUserIds(database, { q, maxCount }) {
   const { ids } = await database.queryRow(sql`
-    SELECT ARRAY(
+    SELECT CASE WHEN count(*) <= ${maxCount} THEN coalesce(json_agg(id), '[]') END AS ids FROM (
       SELECT id FROM users WHERE ${matchesText(sql`search_text`, q)}
       UNION ALL SELECT user_id FROM collection_items WHERE ${matchesGameName(q)}
-      LIMIT ${limit}
-    ) AS ids`);
+      LIMIT ${maxCount + 1}
+    ) matches`);
   return ids;
 }
 

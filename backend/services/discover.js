@@ -2,7 +2,7 @@ import { idSchema } from '@tablemoot/schemas/common';
 import { DEFAULT_RADIUS_KM } from '@tablemoot/schemas/map';
 import { z } from 'zod';
 import {
-  listMatchingUserIds,
+  findMatchingUserIds,
   listNearestGroups,
   listNearestPlayers,
   listPlayersByExactHandle,
@@ -14,6 +14,9 @@ import { EARTH_RADIUS_KM } from '../utils/geography.js';
 import { buildPage, decodeCursor } from '../utils/pagination.js';
 
 const WORLDWIDE_RADIUS_KM = Math.ceil(Math.PI * EARTH_RADIUS_KM);
+
+// Up to this many matches are sorted by distance. For a more common `q`, it is cheaper to test users in order of
+// distance until the page is full.
 const MAX_CANDIDATE_COUNT = 5000;
 
 const cursorSchema = z.tuple([z.number(), idSchema]);
@@ -26,15 +29,6 @@ async function getCentre(database, { viewerId, lat, lng }) {
   return { lat: homeLat, lng: homeLng };
 }
 
-/**
- * Every user who matches a rare `q`, to be sorted by distance. Null for a common one, for which it is cheaper to test
- * users in order of distance until the page is full.
- */
-async function findCandidateIds(database, q) {
-  const userIds = await listMatchingUserIds(database, { q, limit: MAX_CANDIDATE_COUNT + 1 });
-  return userIds.length <= MAX_CANDIDATE_COUNT ? userIds : null;
-}
-
 /** An exact handle comes first, then players by distance, then matching players who share no location. */
 async function listPlayers(database, { q, after, limit, ...scope }) {
   if (!q) {
@@ -44,7 +38,7 @@ async function listPlayers(database, { q, after, limit, ...scope }) {
     ...scope,
     q,
     handle: q.toLowerCase(),
-    candidateIds: await findCandidateIds(database, q),
+    candidateIds: await findMatchingUserIds(database, { q, maxCount: MAX_CANDIDATE_COUNT }),
     after,
     limit,
   };
