@@ -1,3 +1,4 @@
+import { isApprovalRecommended } from '@tablemoot/schemas/sessions';
 import { getNextWeeklyTimeRange } from '../../utils/weeklyTimes';
 import { getDefaultTimeRange } from '../form/TimeRangeFields';
 
@@ -29,16 +30,22 @@ export function getNewValues({ gameName = '', gameType = 'board', storeId, group
   };
 }
 
+/** Approval that is off only by default stays unset, so that choosing a private place turns it on. */
+function getApprovalValues(session) {
+  const { requiresApproval } = session;
+  return requiresApproval || isApprovalRecommended(session) ? { requiresApproval } : {};
+}
+
 export function getEditValues(session) {
-  const { startLocal, endLocal, groupId, description, requiresApproval } = session;
+  const { startLocal, endLocal, groupId, description } = session;
   return {
     ...getGameValues(session),
     ...getPlaceValues(session),
+    ...getApprovalValues(session),
     startLocal,
     endLocal,
     groupId,
     description,
-    requiresApproval,
     scope: 'single',
   };
 }
@@ -51,12 +58,12 @@ function getLastDate(session) {
 
 /** A guest's copy omits the host's description, private address and recurrence. */
 export function getHostAgainValues(session, now) {
-  const { isHost, placeKind, description, requiresApproval, intervalWeeks } = session;
+  const { isHost, placeKind, description, intervalWeeks } = session;
   return {
     ...getNewValues({ groupId: session.viewerGroupRole ? session.groupId : null }, now),
     ...getGameValues(session),
     ...((isHost || placeKind !== 'private') && getPlaceValues(session)),
-    ...(isHost && { description, requiresApproval }),
+    ...(isHost && { description, ...getApprovalValues(session) }),
     ...(isHost && intervalWeeks && { recurrence: { ...DEFAULT_RECURRENCE, intervalWeeks } }),
     ...getNextWeeklyTimeRange(getLastDate(session), now, intervalWeeks ?? 1),
   };

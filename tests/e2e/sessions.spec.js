@@ -67,6 +67,18 @@ test('editing "this and following" changes the later dates', async ({ backend, o
   await expect(getVisibleText(page, '1 of 5 going')).toHaveCount(2);
 });
 
+test('moving a public session to a private place turns approval on', async ({ backend, openApp }) => {
+  const { host, path } = await createSessionWithGuests(backend);
+  const page = await openApp({ player: host, path });
+
+  await pressButton(page, 'Edit session');
+  await page.getByRole('radio', { name: /^Private – shown to attendees only/ }).click();
+  await pressButton(page, 'Save changes');
+  await expect(getVisibleText(page, 'Only those going see this address')).toBeVisible();
+
+  expect((await host.get(path)).body.requiresApproval).toBe(true);
+});
+
 test('cancelling "this and following" keeps the earlier dates', async ({ backend, openApp }) => {
   const { host, session } = await createSessionWithGuests(backend, { recurrence: THREE_WEEKLY_DATES });
   const page = await openApp({ player: host, path: `/sessions/${session.otherDates[0].id}` });
